@@ -1,0 +1,136 @@
+"""Route selection and distance for one duty session. Pure functions with no I/O."""
+
+import math
+from collections.abc import Iterable, Sequence
+from datetime import datetime, timedelta
+from itertools import pairwise
+from typing import NamedTuple
+
+EARTH_RADIUS_M = 6_371_008.8
+MAX_ACCURACY_M = 100
+MAX_CLOCK_LEAD = timedelta(minutes=5)
+
+# A step above SPIKE_SPEED_M_PER_S is dropped only if the track returns, so trains still count.
+SPIKE_SPEED_M_PER_S = 30
+MAX_SPIKE_POINT_COUNT = 5
+SPIKE_RETURN_RATIO = 0.5
+# Above an airliner's ground speed.
+MAX_TRAVEL_SPEED_M_PER_S = 350
+DRIFT_ACCURACY_FACTOR = 1.5
+
+
+class TrackPoint(NamedTuple):
+    lat: float
+    lng: float
+    accuracy_m: float
+    captured_at: datetime
+    received_at: datetime
+    is_mocked: bool
+
+
+def compute_distance_m(a_lat: float, a_lng: float, b_lat: float, b_lng: float) -> float:
+    """Return the haversine distance between two coordinates given in degrees."""
+    haversine = (
+        math.sin(math.radians(b_lat - a_lat) / 2) ** 2
+        + math.cos(math.radians(a_lat))
+        * math.cos(math.radians(b_lat))
+        * math.sin(math.radians(b_lng - a_lng) / 2) ** 2
+    )
+    return 2 * EARTH_RADIUS_M * math.asin(min(1.0, math.sqrt(haversine)))
+
+
+def compute_step_m(start: TrackPoint, end: TrackPoint) -> float:
+    return compute_distance_m(start.lat, start.lng, end.lat, end.lng)
+
+
+def is_accurate(point: TrackPoint) -> bool:
+    return point.accuracy_m <= MAX_ACCURACY_M
+
+
+def is_future_dated(point: TrackPoint) -> bool:
+    return point.captured_at - point.received_at > MAX_CLOCK_LEAD
+
+
+def is_faster_than(start: TrackPoint, end: TrackPoint, speed_m_per_s: float) -> bool:
+    """Return True when the step exceeds `speed_m_per_s` even after both accuracy radii."""
+    duration_s = (end.captured_at - start.captured_at).total_seconds()
+    return (
+        compute_step_m(start, end) - start.accuracy_m - end.accuracy_m
+        > speed_m_per_s * duration_s
+    )
+
+
+def is_drift(anchor: TrackPoint, point: TrackPoint) -> bool:
+    """Return True when measurement error alone explains the step from `anchor` to `point`."""
+    radius_m = DRIFT_ACCURACY_FACTOR * (anchor.accuracy_m + point.accuracy_m)
+    return compute_step_m(anchor, point) <= radius_m
+
+
+def count_spike_points(origin: TrackPoint, following: Sequence[TrackPoint]) -> int:
+    """Return how many leading points of `following` jump away from `origin` and return to it."""
+    if not is_faster_than(origin, following[0], SPIKE_SPEED_M_PER_S):
+        return 0
+    return_radius_m = SPIKE_RETURN_RATIO * compute_step_m(origin, following[0])
+    for index, point in enumerate(following):
+        if compute_step_m(origin, point) < return_radius_m:
+            return index
+    return 0
+
+
+def remove_spikes(points: Sequence[TrackPoint]) -> list[TrackPoint]:
+    accepted = list(points[:1])
+    index = 1
+    while index < len(points):
+        index += count_spike_points(
+            accepted[-1], points[index : index + MAX_SPIKE_POINT_COUNT + 1]
+        )
+        accepted.append(points[index])
+        index += 1
+    return accepted
+
+
+def remove_edge_spikes(points: Sequence[TrackPoint]) -> list[TrackPoint]:
+    """Drop a short first or last run that no vehicle could connect to the rest of the track.
+
+    Such a run has no return step for `remove_spikes` to detect. A cached first fix is typical.
+    """
+    start_index, end_index = 0, len(points)
+    for index in range(1, len(points)):
+        if not is_faster_than(
+            points[index - 1], points[index], MAX_TRAVEL_SPEED_M_PER_S
+        ):
+            continue
+        leading_count, trailing_count = index - start_index, len(points) - index
+        if min(leading_count, trailing_count) > MAX_SPIKE_POINT_COUNT:
+            continue
+        if leading_count < trailing_count:
+            start_index = index
+        else:
+            end_index = index
+            break
+    return list(points[start_index:end_index])
+
+
+def remove_drift(points: Sequence[TrackPoint]) -> list[TrackPoint]:
+    accepted = list(points[:1])
+    for point in points[1:]:
+        if not is_drift(accepted[-1], point):
+            accepted.append(point)
+    return accepted
+
+
+def select_route_points(points: Iterable[TrackPoint]) -> list[TrackPoint]:
+    """Return the accepted points. `points` must be in capture order."""
+    candidates = [
+        point
+        for point in points
+        if is_accurate(point) and not point.is_mocked and not is_future_dated(point)
+    ]
+    return remove_drift(remove_edge_spikes(remove_spikes(candidates)))
+
+
+def compute_route_distance_m(points: Iterable[TrackPoint]) -> float:
+    """Return the haversine sum over the accepted points. `points` must be in capture order."""
+    return math.fsum(
+        compute_step_m(*step) for step in pairwise(select_route_points(points))
+    )
