@@ -1,0 +1,6 @@
+module.exports = {
+    arrowParens: "avoid",
+    printWidth: 100,
+    tabWidth: 4,
+    trailingComma: "all",
+};
