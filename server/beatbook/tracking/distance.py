@@ -10,13 +10,15 @@ EARTH_RADIUS_M = 6_371_008.8
 MAX_ACCURACY_M = 100
 MAX_CLOCK_LEAD = timedelta(minutes=5)
 
-# A step above SPIKE_SPEED_M_PER_S is dropped only if the track returns, so trains still count.
-SPIKE_SPEED_M_PER_S = 30
+# A jump is dropped only if the track returns to its origin, so trains and flights still count.
+JUMP_SPEED_M_PER_S = 25
+MAX_JUMP_DURATION = timedelta(minutes=10)
 MAX_SPIKE_POINT_COUNT = 5
 SPIKE_RETURN_RATIO = 0.5
 # Above an airliner's ground speed.
 MAX_TRAVEL_SPEED_M_PER_S = 350
 DRIFT_ACCURACY_FACTOR = 1.5
+LONE_DRIFT_ACCURACY_FACTOR = 2.0
 
 
 class TrackPoint(NamedTuple):
@@ -60,20 +62,45 @@ def is_faster_than(start: TrackPoint, end: TrackPoint, speed_m_per_s: float) -> 
     )
 
 
-def is_drift(anchor: TrackPoint, point: TrackPoint) -> bool:
+def is_drift(
+    anchor: TrackPoint, point: TrackPoint, factor: float = DRIFT_ACCURACY_FACTOR
+) -> bool:
     """Return True when measurement error alone explains the step from `anchor` to `point`."""
-    radius_m = DRIFT_ACCURACY_FACTOR * (anchor.accuracy_m + point.accuracy_m)
-    return compute_step_m(anchor, point) <= radius_m
+    return compute_step_m(anchor, point) <= factor * (
+        anchor.accuracy_m + point.accuracy_m
+    )
+
+
+def is_lone_drift(
+    anchor: TrackPoint, point: TrackPoint, next_point: TrackPoint | None
+) -> bool:
+    """Return True when a less accurate `point` barely leaves the drift radius for one ping."""
+    return (
+        next_point is not None
+        and point.accuracy_m > anchor.accuracy_m
+        and is_drift(anchor, point, LONE_DRIFT_ACCURACY_FACTOR)
+        and is_drift(anchor, next_point)
+    )
+
+
+def is_jump(start: TrackPoint, end: TrackPoint) -> bool:
+    """Return True for a brief step above road speed, or any step that no vehicle could make."""
+    is_brief = end.captured_at - start.captured_at <= MAX_JUMP_DURATION
+    return is_faster_than(
+        start, end, JUMP_SPEED_M_PER_S if is_brief else MAX_TRAVEL_SPEED_M_PER_S
+    )
 
 
 def count_spike_points(origin: TrackPoint, following: Sequence[TrackPoint]) -> int:
-    """Return how many leading points of `following` jump away from `origin` and return to it."""
-    if not is_faster_than(origin, following[0], SPIKE_SPEED_M_PER_S):
-        return 0
+    """Return how many leading points of `following` leave `origin` and return, with a jump."""
     return_radius_m = SPIKE_RETURN_RATIO * compute_step_m(origin, following[0])
-    for index, point in enumerate(following):
+    for count, (last_point, point) in enumerate(pairwise(following), start=1):
         if compute_step_m(origin, point) < return_radius_m:
-            return index
+            return (
+                count
+                if is_jump(origin, following[0]) or is_jump(last_point, point)
+                else 0
+            )
     return 0
 
 
@@ -113,8 +140,9 @@ def remove_edge_spikes(points: Sequence[TrackPoint]) -> list[TrackPoint]:
 
 def remove_drift(points: Sequence[TrackPoint]) -> list[TrackPoint]:
     accepted = list(points[:1])
-    for point in points[1:]:
-        if not is_drift(accepted[-1], point):
+    for point, next_point in zip(points[1:], [*points[2:], None], strict=False):
+        anchor = accepted[-1]
+        if not is_drift(anchor, point) and not is_lone_drift(anchor, point, next_point):
             accepted.append(point)
     return accepted
 
