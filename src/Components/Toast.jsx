@@ -1,0 +1,50 @@
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { colors, radius, shadow, spacing, tones } from "../Config/theme";
+import AppText from "./AppText";
+import Icon from "./Icon";
+
+const ICONS = { success: "check", warning: "alert-triangle", error: "alert-circle" };
+// Keeps the toast above a screen's pinned footer.
+const FOOTER_CLEARANCE = 84;
+
+const Toast = ({ message, tone }) => {
+    const insets = useSafeAreaInsets();
+
+    return (
+        <View role="status" style={[styles.toast, { bottom: insets.bottom + FOOTER_CLEARANCE }]}>
+            <View style={[styles.icon, { backgroundColor: tones[tone].color }]}>
+                <Icon name={ICONS[tone] ?? "info"} size="small" color="onPrimary" />
+            </View>
+            <AppText variant="bodyMedium" color="onPrimary" style={styles.message}>
+                {message}
+            </AppText>
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    toast: {
+        position: "absolute",
+        left: spacing.lg,
+        right: spacing.lg,
+        flexDirection: "row",
+        alignItems: "center",
+        gap: spacing.md,
+        padding: spacing.md,
+        borderRadius: radius.card,
+        backgroundColor: colors.text,
+        pointerEvents: "none",
+        ...shadow.floating,
+    },
+    icon: {
+        width: 28,
+        height: 28,
+        alignItems: "center",
+        justifyContent: "center",
+        borderRadius: radius.pill,
+    },
+    message: { flex: 1 },
+});
+
+export default Toast;
