@@ -1,0 +1,83 @@
+import { QueryClient } from "@tanstack/react-query";
+import { createStore } from "zustand/vanilla";
+import { createApiClient } from "../../Api/client";
+import { configureFormats } from "../../Config/formatters";
+import { createDuty, findActiveSession } from "../field/duty";
+import { createOrders } from "../field/orders";
+import { createVisits } from "../field/visits";
+import { createScheduler } from "../scheduler";
+import { openDrafts } from "../storage/drafts";
+import { openCache } from "../sync/cache";
+import { createRecords } from "../sync/records";
+import { createSync } from "../sync/sync";
+import { createPositionSource } from "../tracking/positionSource";
+import { createTracker } from "../tracking/tracker";
+import { openPingQueue } from "../uploads/pingQueue";
+import { openUploadQueue } from "../uploads/uploadQueue";
+import { createUserStorage } from "./userStorage";
+
+/** Requests fail fast instead of pausing offline, so that a screen can show its last copy. */
+const QUERY_OPTIONS = {
+    queries: { networkMode: "always", retry: false, gcTime: Infinity },
+    mutations: { networkMode: "always", gcTime: Infinity },
+};
+
+/**
+ * Opens everything that belongs to one signed-in user, from storage alone. Nothing is sent until
+ * `scheduler.start()`. `profile` is the `{user, company}` of the sign-in reply.
+ */
+export const openAccount = async ({ platform, profile, accessToken, onAccessRevoked }) => {
+    const storage = createUserStorage(platform.keyValueStorage, profile.user.id);
+    const connectionStore = createStore(() => ({ isOnline: true }));
+    const api = createApiClient({
+        platform,
+        userId: profile.user.id,
+        initialAccessToken: accessToken,
+        onReachabilityChange: isOnline => connectionStore.setState({ isOnline }),
+        onAccessRevoked,
+    });
+
+    const cache = await openCache(storage.cache);
+    const drafts = await openDrafts(storage.drafts);
+    const uploadQueue = await openUploadQueue({
+        storage: storage.writes,
+        api,
+        fileSystem: platform.fileSystem,
+        onAcknowledged: () => pingQueue.sendDueEntries(),
+        onIdle: () => scheduler.synchronizeAcknowledgedWrites(),
+    });
+    const pingQueue = await openPingQueue({
+        storage: storage.pings,
+        api,
+        getWriteEntry: uploadQueue.getEntry,
+    });
+    const records = createRecords({ cache, uploadQueue, initialProfile: profile });
+    configureFormats(records.getProfile().company);
+
+    const account = { platform, api, connectionStore, cache, drafts, records };
+    account.uploadQueue = uploadQueue;
+    account.pingQueue = pingQueue;
+    account.queryClient = new QueryClient({ defaultOptions: QUERY_OPTIONS });
+    account.sync = createSync(account);
+    account.getActiveSession = () => findActiveSession(account);
+    account.positionSource = createPositionSource(platform.location);
+    account.tracker = createTracker({ ...account, onPosition: () => scheduler.runDueWork() });
+    account.visits = createVisits(account);
+    account.orders = createOrders({ ...account, getOpenVisit: account.visits.getOpenVisit });
+    account.duty = createDuty(account);
+    const scheduler = createScheduler(account);
+    return { ...account, scheduler };
+};
+
+/** Stops the account's work and deletes its cached data. The upload queues stay in storage. */
+export const closeAccount = async account => {
+    const { fileSystem } = account.platform;
+    account.api.cancelRequests();
+    await account.scheduler.stop();
+    account.queryClient.clear();
+    await Promise.all([account.cache.clear(), account.drafts.clear()]);
+    for (const area of ["cache", "documents"]) {
+        const names = await fileSystem.listFiles(area);
+        await Promise.all(names.map(name => fileSystem.removeFile(area, name)));
+    }
+};

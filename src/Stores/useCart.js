@@ -1,0 +1,13 @@
+import { useStore } from "zustand";
+import { useAccount } from "./ServicesContext";
+
+/** Returns `selector(cart)`, and renders again only when that value changes. */
+export const useCart = selector => {
+    const { drafts, orders } = useAccount();
+    return useStore(drafts.store, () => selector(orders.getCart()));
+};
+
+export const useCartLines = () => useCart(({ lines }) => lines);
+
+export const useCartQuantity = itemId =>
+    useCart(({ lines }) => lines.find(line => line.itemId === itemId)?.qty ?? 0);
