@@ -24,6 +24,7 @@ const createPhoneProject = platformName => ({
     haste: { defaultPlatform: platformName, platforms: ["android", "ios", "native"] },
     testMatch: ["<rootDir>/src/**/*.test.{js,jsx}"],
     setupFiles: ["react-native-gesture-handler/jestSetup", "@shopify/flash-list/jestSetup"],
+    setupFilesAfterEnv: ["<rootDir>/test/helpers/setupScreens.js"],
 });
 
 module.exports = {

@@ -1,0 +1,3 @@
+import HomeScreen from "../../Screens/home/HomeScreen";
+
+export const FIELD_ROUTES = [{ name: "Home", component: HomeScreen }];

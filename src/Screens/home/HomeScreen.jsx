@@ -1,0 +1,5 @@
+import Screen from "../../Components/Screen";
+
+const HomeScreen = () => <Screen title="Beatbook" leftAction={null} />;
+
+export default HomeScreen;
