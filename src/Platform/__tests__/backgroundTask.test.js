@@ -1,0 +1,128 @@
+import { AppRegistry, NativeModules } from "react-native";
+import { createBackgroundTask } from "../backgroundTask";
+
+// Only the native module is replaced, so these tests also run the library's patched JavaScript.
+jest.mock("react-native-background-actions", () => {
+    require("react-native").NativeModules.RNBackgroundActions = {
+        start: jest.fn(async () => {}),
+        stop: jest.fn(async () => {}),
+        addListener: jest.fn(),
+        removeListeners: jest.fn(),
+    };
+    return jest.requireActual("react-native-background-actions");
+});
+
+const NOTIFICATION = { title: "On duty", description: "Recording your route" };
+const nativeModule = NativeModules.RNBackgroundActions;
+const registerTask = jest.spyOn(AppRegistry, "registerHeadlessTask").mockImplementation(() => {});
+
+const flushPromises = () => new Promise(resolve => setImmediate(resolve));
+
+const createRegisteredTask = ({ isTracking = false, ready = Promise.resolve() } = {}) => {
+    const backgroundTask = createBackgroundTask();
+    backgroundTask.registerHeadlessTask({ ready, isTracking: () => isTracking });
+    return backgroundTask;
+};
+
+/** Runs the registered task as Android's service does. The returned mock is called when it ends. */
+const runService = async () => {
+    const onFinish = jest.fn();
+    const [, taskProvider] = registerTask.mock.lastCall;
+    taskProvider()().then(onFinish);
+    await flushPromises();
+    return onFinish;
+};
+
+beforeEach(() => jest.clearAllMocks());
+
+test("start requests a location service with the app's notification icon", async () => {
+    await createRegisteredTask().start(NOTIFICATION);
+
+    expect(nativeModule.start.mock.lastCall[0]).toMatchObject({
+        taskTitle: "On duty",
+        taskDesc: "Recording your route",
+        taskIcon: { name: "ic_notification", type: "drawable" },
+        foregroundServiceType: ["location"],
+    });
+});
+
+test("the service runs the one task that was registered at launch", async () => {
+    await createRegisteredTask().start(NOTIFICATION);
+
+    const registeredNames = registerTask.mock.calls.map(([taskName]) => taskName);
+    expect(registeredNames).toEqual([nativeModule.start.mock.lastCall[0].taskName]);
+});
+
+test("overlapping calls to start request one service", async () => {
+    const backgroundTask = createRegisteredTask();
+
+    await Promise.all([backgroundTask.start(NOTIFICATION), backgroundTask.start(NOTIFICATION)]);
+
+    expect(nativeModule.start).toHaveBeenCalledTimes(1);
+});
+
+test("start can be retried after a failure", async () => {
+    const backgroundTask = createRegisteredTask();
+    nativeModule.start.mockRejectedValueOnce(new Error("not allowed"));
+    await expect(backgroundTask.start(NOTIFICATION)).rejects.toThrow("not allowed");
+
+    await backgroundTask.start(NOTIFICATION);
+
+    expect(nativeModule.start).toHaveBeenCalledTimes(2);
+});
+
+test("start after stop requests a new service", async () => {
+    const backgroundTask = createRegisteredTask();
+    await backgroundTask.start(NOTIFICATION);
+    await runService();
+    await backgroundTask.stop();
+
+    await backgroundTask.start(NOTIFICATION);
+
+    expect(nativeModule.start).toHaveBeenCalledTimes(2);
+});
+
+test("a started task stays pending", async () => {
+    await createRegisteredTask().start(NOTIFICATION);
+
+    expect(await runService()).not.toHaveBeenCalled();
+});
+
+describe("after process death", () => {
+    test("the task ends at once when duty is over", async () => {
+        createRegisteredTask({ isTracking: false });
+
+        expect(await runService()).toHaveBeenCalled();
+    });
+
+    test("the task ends when the services fail to start", async () => {
+        createRegisteredTask({ ready: Promise.reject(new Error("storage unavailable")) });
+
+        expect(await runService()).toHaveBeenCalled();
+    });
+
+    test("the task stays pending during duty", async () => {
+        createRegisteredTask({ isTracking: true });
+
+        expect(await runService()).not.toHaveBeenCalled();
+    });
+
+    test("start reuses the redelivered service", async () => {
+        const backgroundTask = createRegisteredTask({ isTracking: true });
+        await runService();
+
+        await backgroundTask.start(NOTIFICATION);
+
+        expect(nativeModule.start).not.toHaveBeenCalled();
+    });
+
+    test("stop ends the redelivered task", async () => {
+        const backgroundTask = createRegisteredTask({ isTracking: true });
+        const onFinish = await runService();
+
+        await backgroundTask.stop();
+        await flushPromises();
+
+        expect(onFinish).toHaveBeenCalled();
+    });
+});

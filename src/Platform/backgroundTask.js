@@ -1,0 +1,63 @@
+import { AppRegistry } from "react-native";
+import BackgroundService from "react-native-background-actions";
+import { colors } from "../Config/theme";
+
+const TASK_NAME = "DutyTracking";
+
+/**
+ * Keeps JavaScript running during duty. On Android that takes a foreground service, which lives as
+ * long as its headless task is pending. On iOS, location updates keep the process running.
+ */
+export const createBackgroundTask = () => {
+    let isStarted = false;
+    let isServiceRunning = false;
+    const stopListeners = [];
+
+    const waitUntilStopped = () => new Promise(resolve => stopListeners.push(resolve));
+
+    const runHeadlessTask = async services => {
+        isServiceRunning = true;
+        // A rejected task would leave the service and its notification running.
+        await Promise.allSettled([services.ready]);
+        if (isStarted || services.isTracking()) {
+            await waitUntilStopped();
+        }
+        isServiceRunning = false;
+    };
+
+    return {
+        /** Registers the task that Android runs after start() and again after process death. */
+        registerHeadlessTask(services) {
+            AppRegistry.registerHeadlessTask(TASK_NAME, () => () => runHeadlessTask(services));
+        },
+
+        async start({ title, description }) {
+            const isAlreadyRunning = isStarted || isServiceRunning;
+            isStarted = true;
+            if (isAlreadyRunning) {
+                return;
+            }
+            try {
+                await BackgroundService.start(waitUntilStopped, {
+                    taskName: TASK_NAME,
+                    taskTitle: title,
+                    taskDesc: description,
+                    taskIcon: { name: "ic_notification", type: "drawable" },
+                    color: colors.primary,
+                    // Android 14+ crashes unless this repeats the type in the manifest.
+                    foregroundServiceType: ["location"],
+                });
+            } catch (error) {
+                isStarted = false;
+                throw error;
+            }
+        },
+
+        async stop() {
+            isStarted = false;
+            // The library holds no intent for a redelivered service. Ending its task stops it.
+            stopListeners.splice(0).forEach(resolve => resolve());
+            await BackgroundService.stop();
+        },
+    };
+};
