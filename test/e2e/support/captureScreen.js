@@ -1,0 +1,37 @@
+const path = require("node:path");
+const { AxeBuilder } = require("@axe-core/playwright");
+const { expect } = require("@playwright/test");
+const { ROOT_DIRECTORY } = require("../../support/processes");
+
+const OUTPUT_DIRECTORY = path.join(
+    ROOT_DIRECTORY,
+    process.env.SMALL_PHONE ? "screenshots/small" : "screenshots",
+);
+const FAILING_IMPACTS = ["serious", "critical"];
+// Longer than a sheet's slide and a control's pressed feedback, which are not CSS animations.
+const ANIMATION_DURATION_MS = 300;
+
+const findSeriousViolations = async page => {
+    const { violations } = await new AxeBuilder({ page })
+        .options({ resultTypes: ["violations"] })
+        .setLegacyMode()
+        .exclude("#panel")
+        .analyze();
+    return violations
+        .filter(({ impact }) => FAILING_IMPACTS.includes(impact))
+        .flatMap(({ id, nodes }) =>
+            nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`),
+        );
+};
+
+/** Writes `screenshots/<name>.png`, and fails the test on a serious accessibility violation. */
+const captureScreen = async (page, name) => {
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await page.screenshot({
+        path: path.join(OUTPUT_DIRECTORY, `${name}.png`),
+        style: "#panel { display: none }",
+    });
+    expect.soft(await findSeriousViolations(page), `axe violations on ${name}`).toEqual([]);
+};
+
+module.exports = { captureScreen };
