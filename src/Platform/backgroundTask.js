@@ -1,8 +1,10 @@
-import { AppRegistry } from "react-native";
+import { AppRegistry, Platform } from "react-native";
 import BackgroundService from "react-native-background-actions";
 import { colors } from "../Config/theme";
 
 const TASK_NAME = "DutyTracking";
+// The library resolves before the Android service starts, and does not report a refused start.
+const SERVICE_START_TIMEOUT_MS = 15_000;
 
 /**
  * Keeps JavaScript running during duty. On Android that takes a foreground service, which lives as
@@ -11,9 +13,13 @@ const TASK_NAME = "DutyTracking";
 export const createBackgroundTask = () => {
     let isStarted = false;
     let isServiceRunning = false;
+    let requestTimestamp = 0;
     const stopListeners = [];
 
     const waitUntilStopped = () => new Promise(resolve => stopListeners.push(resolve));
+
+    const hasRequestTimedOut = () =>
+        Platform.OS === "android" && Date.now() - requestTimestamp > SERVICE_START_TIMEOUT_MS;
 
     const runHeadlessTask = async services => {
         isServiceRunning = true;
@@ -32,11 +38,12 @@ export const createBackgroundTask = () => {
         },
 
         async start({ title, description }) {
-            const isAlreadyRunning = isStarted || isServiceRunning;
+            const isAlreadyRunning = isServiceRunning || (isStarted && !hasRequestTimedOut());
             isStarted = true;
             if (isAlreadyRunning) {
                 return;
             }
+            requestTimestamp = Date.now();
             try {
                 await BackgroundService.start(waitUntilStopped, {
                     taskName: TASK_NAME,

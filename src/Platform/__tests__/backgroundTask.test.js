@@ -1,4 +1,4 @@
-import { AppRegistry, NativeModules } from "react-native";
+import { AppRegistry, NativeModules, Platform } from "react-native";
 import { createBackgroundTask } from "../backgroundTask";
 
 // Only the native module is replaced, so these tests also run the library's patched JavaScript.
@@ -69,6 +69,17 @@ test("start can be retried after a failure", async () => {
     await backgroundTask.start(NOTIFICATION);
 
     expect(nativeModule.start).toHaveBeenCalledTimes(2);
+});
+
+test("start repeats a request after which Android started no service", async () => {
+    const backgroundTask = createRegisteredTask();
+    await backgroundTask.start(NOTIFICATION);
+    const oneMinuteLater = Date.now() + 60_000;
+    jest.spyOn(Date, "now").mockReturnValueOnce(oneMinuteLater);
+
+    await backgroundTask.start(NOTIFICATION);
+
+    expect(nativeModule.start).toHaveBeenCalledTimes(Platform.select({ android: 2, ios: 1 }));
 });
 
 test("start after stop requests a new service", async () => {
