@@ -1,7 +1,20 @@
 import datetime as dt
 from uuid import UUID
 
-from beatbook.wire import Money, WireModel
+from beatbook.media.schemas import RequiredPhotoUrls
+from beatbook.wire import LongText, Money, Name, Price, ShortText, Timestamp, WireModel
+
+
+class CompetitorRecordCreate(WireModel):
+    id: UUID
+    customer_id: UUID | None = None
+    brand: Name
+    product: Name
+    price: Price | None = None
+    scheme: ShortText | None = None
+    notes: LongText = ""
+    photo_urls: RequiredPhotoUrls
+    created_at: Timestamp
 
 
 class CompetitorRecordRead(WireModel):

@@ -2,7 +2,18 @@ import datetime as dt
 from uuid import UUID
 
 from beatbook.feedback.models import FeedbackKind
-from beatbook.wire import WireModel
+from beatbook.media.schemas import RequiredPhotoUrls
+from beatbook.wire import RequiredLongText, Timestamp, WireModel
+
+
+class FeedbackCreate(WireModel):
+    id: UUID
+    customer_id: UUID
+    item_id: UUID | None = None
+    kind: FeedbackKind
+    text: RequiredLongText
+    photo_urls: RequiredPhotoUrls
+    created_at: Timestamp
 
 
 class FeedbackRead(WireModel):

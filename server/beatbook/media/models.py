@@ -12,6 +12,10 @@ def format_media_url(media_id: UUID) -> str:
     return f"/media/{media_id}"
 
 
+def parse_media_url(url: str) -> UUID:
+    return UUID(url.removeprefix("/media/"))
+
+
 class Media(IdempotentRecord):
     __tablename__ = "media"
 
@@ -22,6 +26,10 @@ class Media(IdempotentRecord):
     record_table: Mapped[str | None]
     record_id: Mapped[UUID | None]
     created_at: Mapped[dt.datetime] = mapped_column(server_default=func.now())
+
+    @property
+    def url(self) -> str:
+        return format_media_url(self.id)
 
 
 class PhotoRecord(OwnedRecord):

@@ -1,7 +1,15 @@
 import datetime as dt
 from uuid import UUID
 
-from beatbook.wire import WireModel
+from beatbook.media.schemas import MediaUrl
+from beatbook.wire import BoundedDate, Code, WireModel
+
+
+class PriceListCreate(WireModel):
+    id: UUID
+    version: Code
+    effective_from: BoundedDate
+    pdf_url: MediaUrl
 
 
 class PriceListRead(WireModel):
@@ -9,3 +17,4 @@ class PriceListRead(WireModel):
     version: str
     effective_from: dt.date
     pdf_url: str
+    created_at: dt.datetime

@@ -1,0 +1,74 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, select
+from sqlalchemy.orm import Session
+
+from beatbook.access import build_user_scope, get_visible_user
+from beatbook.activity_dates import check_activity_date
+from beatbook.auth.dependencies import Caller
+from beatbook.coaching.models import CoachingCall, CoachingParticipant
+from beatbook.coaching.schemas import CoachingCallCreate
+from beatbook.errors import InvalidFieldError, NotFoundError
+from beatbook.idempotency import create_once
+from beatbook.record_lists import RecordQuery
+from beatbook.users.models import User
+
+
+def _check_participants(session: Session, caller: Caller, user_ids: list[UUID]) -> None:
+    # Inactive users pass: an offline phone cannot know that one has been disabled.
+    team_ids = session.scalars(
+        select(User.id).where(
+            User.id.in_(user_ids), User.id != caller.id, build_user_scope(caller, User.id)
+        )
+    ).all()
+    if len(team_ids) != len(user_ids):
+        raise InvalidFieldError("seIds", "must name distinct members of the caller's team")
+
+
+def create_coaching_call(
+    session: Session, caller: Caller, request: CoachingCallCreate
+) -> CoachingCall:
+    def build_call() -> CoachingCall:
+        check_activity_date(request.date, request.created_at)
+        _check_participants(session, caller, request.se_ids)
+        return CoachingCall(
+            **request.model_dump(exclude={"se_ids"}),
+            user_id=caller.id,
+            participants=[CoachingParticipant(user_id=each) for each in sorted(request.se_ids)],
+        )
+
+    return create_once(session, CoachingCall, request.id, caller.id, request, build_call)
+
+
+def _build_participant_filter(user_id: UUID) -> ColumnElement[bool]:
+    return CoachingCall.participants.any(CoachingParticipant.user_id == user_id)
+
+
+def _select_readable_calls(caller: Caller) -> Select[CoachingCall]:
+    return select(CoachingCall).where(
+        build_user_scope(caller, CoachingCall.user_id) | _build_participant_filter(caller.id)
+    )
+
+
+def select_coaching_calls(
+    session: Session, caller: Caller, query: RecordQuery
+) -> Select[CoachingCall]:
+    """`query.user_id` matches the calls that the user wrote and those that name the user."""
+    statement = _select_readable_calls(caller)
+    if query.user_id:
+        user = get_visible_user(session, caller, query.user_id)
+        statement = statement.where(
+            (CoachingCall.user_id == user.id) | _build_participant_filter(user.id)
+        )
+    if query.start_date:
+        statement = statement.where(CoachingCall.date >= query.start_date)
+    if query.end_date:
+        statement = statement.where(CoachingCall.date <= query.end_date)
+    return statement
+
+
+def get_coaching_call(session: Session, caller: Caller, record_id: UUID) -> CoachingCall:
+    call = session.scalar(_select_readable_calls(caller).where(CoachingCall.id == record_id))
+    if call is None:
+        raise NotFoundError("coaching call", record_id)
+    return call

@@ -1,0 +1,20 @@
+from sqlalchemy.orm import Session
+
+from beatbook.activity_dates import check_activity_date
+from beatbook.auth.dependencies import Caller
+from beatbook.idempotency import create_once
+from beatbook.media.service import attach_media
+from beatbook.promotions.models import Promotion
+from beatbook.promotions.schemas import PromotionCreate
+
+
+def create_promotion(session: Session, caller: Caller, request: PromotionCreate) -> Promotion:
+    def build_promotion() -> Promotion:
+        check_activity_date(request.date, request.created_at)
+        return Promotion(
+            **request.model_dump(exclude={"photo_urls"}),
+            user_id=caller.id,
+            photo_ids=attach_media(session, caller, request.photo_urls, Promotion, request.id),
+        )
+
+    return create_once(session, Promotion, request.id, caller.id, request, build_promotion)
