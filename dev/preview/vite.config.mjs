@@ -12,7 +12,11 @@ export default defineConfig(({ mode }) => ({
     define: { global: "globalThis", __DEV__: JSON.stringify(mode === "development") },
     resolve: { alias: { "react-native": "react-native-web" }, extensions },
     optimizeDeps: { rolldownOptions: { moduleTypes, resolve: { extensions } } },
-    build: { rolldownOptions: { moduleTypes }, chunkSizeWarningLimit: 4000 },
+    build: {
+        // react-native-web marks its modules "use client", which has no meaning in this bundle.
+        rolldownOptions: { moduleTypes, checks: { moduleLevelDirective: false } },
+        chunkSizeWarningLimit: 4000,
+    },
     // `vite preview` inherits this proxy.
     server: {
         proxy: {

@@ -33,7 +33,7 @@ const Banner = ({
                         {title}
                     </AppText>
                 ) : null}
-                <AppText variant={title ? "caption" : "captionMedium"} color={color}>
+                <AppText variant={variant === "strip" ? "captionMedium" : "body"} color={color}>
                     {message}
                 </AppText>
             </View>

@@ -31,7 +31,7 @@ const OpenSheet = ({ title, subtitle, onClose, footer, isScrollable = true, chil
             <KeyboardAvoidingView
                 behavior="padding"
                 keyboardVerticalOffset={-insets.bottom}
-                style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
+                style={[styles.container, { paddingTop: insets.top + spacing.sm }]}
             >
                 <Animated.View
                     style={[
@@ -93,7 +93,13 @@ const styles = StyleSheet.create({
         paddingBottom: spacing.sm,
     },
     content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-    footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+    footer: {
+        borderTopWidth: 1,
+        borderTopColor: colors.border,
+        gap: spacing.sm,
+        paddingHorizontal: spacing.lg,
+        paddingVertical: spacing.md,
+    },
 });
 
 export default BottomSheet;

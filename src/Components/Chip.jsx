@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
         paddingHorizontal: 14,
         borderRadius: radius.pill,
         borderWidth: 1,
-        borderColor: colors.border,
+        borderColor: colors.borderStrong,
         backgroundColor: colors.surface,
     },
     selected: { borderColor: colors.primary, backgroundColor: colors.primary },

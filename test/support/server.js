@@ -5,13 +5,16 @@ const path = require("node:path");
 const { PYTHON_PATH, createDatabase, executeSql } = require("./database");
 const { HOST, ROOT_DIRECTORY, findFreePort, runCommand, startHttpProcess } = require("./processes");
 
+// Run through PYTHON_PATH, because `poetry -C server install` gives the script a relative shebang.
 const CLI_PATH = path.join(ROOT_DIRECTORY, "server/.venv/bin/beatbook");
 const ADMIN_LOGIN = { identifier: "ADMIN", name: "Asha Admin", password: "admin-password" };
+
+const runCli = (args, options) => runCommand(PYTHON_PATH, [CLI_PATH, ...args], options);
 
 const createAdmin = env => {
     const { identifier, name, password } = ADMIN_LOGIN;
     const args = ["--employee-code", identifier, "--name", name, "--password-stdin"];
-    return runCommand(CLI_PATH, ["create-admin", ...args], { env, input: password });
+    return runCli(["create-admin", ...args], { env, input: password });
 };
 
 const seedDemo = env => runCommand(PYTHON_PATH, ["dev/seed/seed_demo.py"], { env });
@@ -36,13 +39,22 @@ const startServer = async ({ hasDemoData = false, workerCount = 1, environment }
     };
 
     try {
-        await runCommand(CLI_PATH, ["migrate"], { env });
+        await runCli(["migrate"], { env });
         await (hasDemoData ? seedDemo(env) : createAdmin(env));
         const port = await findFreePort();
         const apiUrl = `http://${HOST}:${port}`;
         const serverProcess = await startHttpProcess(
-            CLI_PATH,
-            ["serve", "--host", HOST, "--port", String(port), "--workers", String(workerCount)],
+            PYTHON_PATH,
+            [
+                CLI_PATH,
+                "serve",
+                "--host",
+                HOST,
+                "--port",
+                String(port),
+                "--workers",
+                String(workerCount),
+            ],
             { env, readyUrl: `${apiUrl}/health` },
         );
         return {
@@ -51,7 +63,7 @@ const startServer = async ({ hasDemoData = false, workerCount = 1, environment }
             adminLogin: hasDemoData ? undefined : ADMIN_LOGIN,
             getOutput: serverProcess.getOutput,
             executeSql: (statement, parameters) => executeSql(database.url, statement, parameters),
-            runCli: (args, input) => runCommand(CLI_PATH, args, { env, input }),
+            runCli: (args, input) => runCli(args, { env, input }),
             stop: () => serverProcess.stop().finally(removeData),
         };
     } catch (error) {

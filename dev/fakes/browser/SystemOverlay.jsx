@@ -1,6 +1,8 @@
+import moment from "moment";
 import { useStore } from "zustand";
 import Icon from "../../../src/Components/Icon";
 import IconBadge from "../../../src/Components/IconBadge";
+import { useNow } from "../../../src/Stores/useNow";
 import { deviceSettings } from "./deviceSettings";
 import { closeSystemSheet, systemUiStore } from "./systemUi";
 
@@ -29,11 +31,12 @@ const SystemSheet = ({ title, download, action, ...summary }) => (
 );
 
 const StatusBar = () => {
+    const now = useNow();
     const isOffline = useStore(deviceSettings, settings => settings.networkMode === "offline");
 
     return (
         <div className="status-bar" aria-hidden>
-            <span>Preview</span>
+            <span>{moment(now).format("h:mm")}</span>
             <Icon name={isOffline ? "wifi-off" : "bar-chart"} size="small" color="onPrimary" />
             <Icon name="battery" size="small" color="onPrimary" />
         </div>

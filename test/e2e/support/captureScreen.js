@@ -16,6 +16,8 @@ const findSeriousViolations = async page => {
         .options({ resultTypes: ["violations"] })
         .setLegacyMode()
         .exclude("#panel")
+        // react-native-web removes the role of a modal that another modal covers.
+        .exclude("[aria-modal]:not([role])")
         .analyze();
     return violations
         .filter(({ impact }) => FAILING_IMPACTS.includes(impact))
