@@ -20,7 +20,10 @@ export const secureStorage = {
     },
 
     async setSecret(name, value) {
-        await setGenericPassword(name, value, { ...WRITE_OPTIONS, service: name });
+        const result = await setGenericPassword(name, value, { ...WRITE_OPTIONS, service: name });
+        if (result === false) {
+            throw new Error(`setGenericPassword stored nothing: service=${name}`);
+        }
     },
 
     async removeSecret(name) {

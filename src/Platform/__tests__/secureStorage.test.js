@@ -19,6 +19,14 @@ test("setSecret keeps the secret on this device and readable while it is locked"
     });
 });
 
+test("setSecret rejects when the keychain stores nothing", async () => {
+    Keychain.setGenericPassword.mockResolvedValueOnce(false);
+
+    await expect(secureStorage.setSecret("refreshToken", "secret")).rejects.toThrow(
+        "stored nothing",
+    );
+});
+
 test.each([
     [{ password: "secret" }, "secret"],
     [false, null],
