@@ -24,7 +24,10 @@ from workday import Stop, Workday, build_workday
 
 RECENT_PERIOD = 7 * ONE_DAY
 TRAINING_CYCLE_DAYS = 37
-COPY_PINGS = "COPY location_pings (session_id, id, lat, lng, accuracy_m, captured_at, battery, received_at) FROM STDIN"
+COPY_PINGS = (
+    "COPY location_pings"
+    " (session_id, id, lat, lng, accuracy_m, captured_at, battery, received_at) FROM STDIN"
+)
 
 UserDate = tuple[UUID, dt.date]
 

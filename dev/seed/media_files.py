@@ -4,7 +4,7 @@ from sqlalchemy.orm import Session
 
 from beatbook.idempotency import IdempotentRecord
 from beatbook.media.models import Media
-from beatbook.settings import get_settings
+from beatbook.media.storage import get_media_path
 from determinism import derive_id
 
 
@@ -25,7 +25,7 @@ def add_media(
         record_table=record.__tablename__,
         record_id=record.id,
     )
-    path = get_settings().media_directory / str(media.id)
+    path = get_media_path(media.id)
     path.parent.mkdir(parents=True, exist_ok=True)
     path.write_bytes(content)
     session.add(media)

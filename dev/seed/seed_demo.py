@@ -1,5 +1,7 @@
 """Create the demo company, or bring it up to today. Needs the server's environment variables."""
 
+import datetime as dt
+
 from sqlalchemy import select
 
 from beatbook.company_time import ONE_DAY, get_company_date, get_current_time
@@ -17,11 +19,10 @@ from targets import add_missing_targets
 HISTORY_PERIOD = 60 * ONE_DAY
 
 
-def seed_demo() -> bool:
+def seed_demo(now: dt.datetime, history_period: dt.timedelta = HISTORY_PERIOD) -> bool:
     """Returns False, and writes nothing, when the database holds another company."""
-    now = get_current_time()
     today = get_company_date(now)
-    first_date = today - HISTORY_PERIOD
+    first_date = today - history_period
     with open_session() as session:
         acquire_lock(session, "seed_demo")
         if session.scalar(select(User.id).limit(1)) is None:
@@ -39,7 +40,7 @@ def seed_demo() -> bool:
 
 
 if __name__ == "__main__":
-    if seed_demo():
+    if seed_demo(get_current_time()):
         print("The demo company is up to date.")
     else:
         print("The database holds another company, so no demo data was added.")

@@ -8,7 +8,7 @@ from collections.abc import Iterator
 import httpx2
 from sqlalchemy.exc import OperationalError
 
-from beatbook.company_time import get_today
+from beatbook.company_time import get_current_time, get_today
 from beatbook.database import open_session
 from beatbook.tracking.models import DutySession
 from live_day import derive_live_duty_id
@@ -56,7 +56,7 @@ def simulate_today(client: httpx2.Client) -> None:
 
 def simulate_team(api_url: str) -> None:
     with httpx2.Client(base_url=api_url, timeout=REQUEST_TIMEOUT_S, trust_env=False) as client:
-        while seed_demo():
+        while seed_demo(get_current_time()):
             simulate_today(client)
 
 
