@@ -6,7 +6,7 @@ from pathlib import Path
 import pytest
 from sqlalchemy import func, select
 
-from beatbook.company_time import ONE_DAY, combine_company_time, get_today
+from beatbook.company_time import ONE_DAY, combine_company_time
 from beatbook.database import Base
 from beatbook.media.models import Media
 from beatbook.reports.models import DayReport
@@ -17,7 +17,7 @@ from tests import factories
 
 SEED_DIRECTORY = Path(__file__).parents[3] / "dev/seed"
 LOGINS = json.loads((SEED_DIRECTORY / "logins.json").read_text())
-FIRST_DATE = get_today() - 3 * ONE_DAY
+FIRST_DATE = dt.date(2026, 3, 31)
 
 
 @pytest.fixture
