@@ -31,7 +31,7 @@ const captureScreen = async (page, name) => {
     await page.waitForTimeout(ANIMATION_DURATION_MS);
     await page.screenshot({
         path: path.join(OUTPUT_DIRECTORY, `${name}.png`),
-        style: "#panel { display: none }",
+        style: ".panel-handle { display: none }",
     });
     expect.soft(await findSeriousViolations(page), `axe violations on ${name}`).toEqual([]);
 };

@@ -13,7 +13,6 @@ const NETWORK_LOG_PATTERN =
     /(net::ERR_(INTERNET_DISCONNECTED|FAILED)|responded with a status of 4\d\d).*\/api\/|^WebSocket connection .* net::ERR_INTERNET_DISCONNECTED/;
 
 const createServerFixture = (serverOptions, scope) => [
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     ({}, provide) => runServerWithPreview(serverOptions, provide),
     { scope, timeout: SERVER_TIMEOUT_MS },
 ];
@@ -35,7 +34,6 @@ const test = baseTest.extend({
     },
 
     /** Patterns of the console errors that a test provokes on purpose. */
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     expectedErrors: ({}, provide) => provide([NETWORK_LOG_PATTERN]),
 
     /**

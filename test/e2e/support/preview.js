@@ -17,8 +17,8 @@ const VITE_OPTIONS = ["--config", "dev/preview/vite.config.mjs", "--outDir", BUI
 const buildPreview = () =>
     runCommand(VITE_PATH, ["build", ...VITE_OPTIONS, "--emptyOutDir", "--minify", "false"]);
 
-/** Calls `useServer` with a new server whose `previewUrl` serves the built preview, then stops both. */
-const runServerWithPreview = async (serverOptions, useServer) => {
+/** Calls `provideServer` with a new server whose `previewUrl` serves the built preview, then stops both. */
+const runServerWithPreview = async (serverOptions, provideServer) => {
     const server = await startServer(serverOptions);
     try {
         const port = await findFreePort();
@@ -28,7 +28,7 @@ const runServerWithPreview = async (serverOptions, useServer) => {
             ["preview", ...VITE_OPTIONS, "--host", HOST, "--port", String(port), "--strictPort"],
             { env: { API_URL: server.apiUrl }, readyUrl: previewUrl },
         );
-        await useServer({ ...server, previewUrl }).finally(preview.stop);
+        await provideServer({ ...server, previewUrl }).finally(preview.stop);
     } finally {
         await server.stop();
     }

@@ -1,0 +1,55 @@
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { Modal } from "react-native";
+import { renderComponent } from "../../../test/helpers/renderComponent";
+import BottomSheet from "../BottomSheet";
+import useOverlay from "../useOverlay";
+
+jest.useFakeTimers();
+
+const renderOverlay = (children = null) => {
+    const overlay = {};
+    const Consumer = () => {
+        Object.assign(overlay, useOverlay());
+        return children;
+    };
+    renderComponent(<Consumer />);
+    return overlay;
+};
+
+test("a toast disappears by itself", () => {
+    const { showToast } = renderOverlay();
+
+    act(() => showToast("Order placed"));
+    expect(screen.getByText("Order placed")).toBeOnTheScreen();
+
+    act(() => jest.advanceTimersByTime(3500));
+    expect(screen.queryByText("Order placed")).toBeNull();
+});
+
+test.each([
+    ["Delete", true],
+    ["Cancel", false],
+])("pressing %s resolves the confirmation to %s", async (name, expected) => {
+    const { confirmAction } = renderOverlay();
+    let answer;
+    act(() => {
+        answer = confirmAction({ title: "Delete it?", confirmLabel: "Delete" });
+    });
+
+    fireEvent.press(screen.getByRole("button", { name }));
+
+    await expect(answer).resolves.toBe(expected);
+    expect(screen.queryByText("Delete it?")).toBeNull();
+});
+
+test("a confirmation over a sheet is a child of the sheet's Modal, as iOS requires", () => {
+    const { confirmAction } = renderOverlay(<BottomSheet title="Details" />);
+
+    act(() => {
+        confirmAction({ title: "Delete it?" });
+    });
+
+    const [sheetModal] = screen.UNSAFE_getAllByType(Modal);
+    expect(within(sheetModal).getByText("Details")).toBeOnTheScreen();
+    expect(within(sheetModal).getByText("Delete it?")).toBeOnTheScreen();
+});

@@ -1,0 +1,83 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { Modal } from "react-native";
+import { renderComponent } from "../../../test/helpers/renderComponent";
+import BottomSheet from "../BottomSheet";
+import PickerSheet from "../PickerSheet";
+import ReasonSheet from "../ReasonSheet";
+
+jest.useFakeTimers();
+
+const createOptions = count =>
+    Array.from({ length: count }, (_, index) => ({ value: index, label: `Shop ${index}` }));
+
+const pressControl = (role, name) => fireEvent.press(screen.getByRole(role, { name }));
+
+test("Android's back button closes a sheet", () => {
+    const onClose = jest.fn();
+    renderComponent(<BottomSheet title="Details" onClose={onClose} />);
+
+    fireEvent(screen.UNSAFE_getByType(Modal), "requestClose");
+
+    expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+describe("PickerSheet", () => {
+    const renderPicker = props => {
+        const onSelect = jest.fn();
+        renderComponent(
+            <PickerSheet title="Shop" onSelect={onSelect} onClose={jest.fn()} {...props} />,
+        );
+        return onSelect;
+    };
+
+    test("mounts only a small part of 5,000 options", () => {
+        renderPicker({ options: createOptions(5000) });
+
+        expect(screen.getAllByRole("radio").length).toBeLessThan(50);
+    });
+
+    test("selects an option found by search", () => {
+        const onSelect = renderPicker({ options: createOptions(5000) });
+
+        fireEvent.changeText(screen.getByLabelText("Search"), "4999");
+        pressControl("radio", "Shop 4999");
+
+        expect(onSelect).toHaveBeenCalledWith(4999);
+    });
+
+    test("returns several values in selection order on Done", () => {
+        const onSelect = renderPicker({ options: createOptions(3), isMultiple: true, value: [1] });
+
+        ["Shop 2", "Shop 1", "Shop 0"].forEach(name => pressControl("checkbox", name));
+        pressControl("button", /^Done/);
+
+        expect(onSelect.mock.calls).toEqual([[[2, 0]]]);
+    });
+});
+
+describe("ReasonSheet", () => {
+    const renderReasonSheet = () => {
+        const onSubmit = jest.fn();
+        renderComponent(<ReasonSheet title="Skip" reasons={["Owner away"]} onSubmit={onSubmit} />);
+        return onSubmit;
+    };
+
+    test("submits a preset reason", () => {
+        const onSubmit = renderReasonSheet();
+
+        pressControl("radio", "Owner away");
+        pressControl("button", "Save");
+
+        expect(onSubmit).toHaveBeenCalledWith("Owner away");
+    });
+
+    test("refuses a blank reason", () => {
+        const onSubmit = renderReasonSheet();
+
+        fireEvent.changeText(screen.getByLabelText("Reason"), "  ");
+        pressControl("button", "Save");
+
+        expect(onSubmit).not.toHaveBeenCalled();
+        expect(screen.getByText("Choose or type a reason.")).toBeOnTheScreen();
+    });
+});
