@@ -38,6 +38,14 @@ def flag_mocked_check_in(day: Workday) -> None:
     day.visits[-1].flags = [Flag.MOCKED_LOCATION.value]
 
 
+def flag_mocked_pings(day: Workday) -> None:
+    day.pings[-6:] = [ping._replace(is_mocked=True) for ping in day.pings[-6:]]
+
+
+def flag_moved_pin(day: Workday) -> None:
+    day.visits[-1].flags = [Flag.PIN_MOVED.value]
+
+
 def flag_clock_skew(day: Workday) -> None:
     day.duty.flags = [Flag.CLOCK_SKEW.value]
 
@@ -101,10 +109,12 @@ def add_new_outlet(day: Workday) -> None:
 ANOMALIES: dict[tuple[int, Employee], Callable[[Workday], None]] = {
     (1, IRFAN): move_check_in_off_site,
     (1, KAVYA): add_tracking_gap,
+    (1, ROHIT): flag_moved_pin,
     (2, DEEPA): apply_outdated_price,
     (2, ROHIT): remove_report,
     (3, PRIYA): flag_clock_skew,
     (3, KAVYA): cancel_order,
+    (3, SNEHA): flag_mocked_pings,
     (4, IRFAN): leave_duty_open,
     (4, SNEHA): move_check_in_off_site,
     (5, ARJUN): add_new_outlet,

@@ -26,7 +26,8 @@ RECENT_PERIOD = 7 * ONE_DAY
 TRAINING_CYCLE_DAYS = 37
 COPY_PINGS = (
     "COPY location_pings"
-    " (session_id, id, lat, lng, accuracy_m, captured_at, battery, received_at) FROM STDIN"
+    " (session_id, id, lat, lng, accuracy_m, captured_at, battery, is_mocked, received_at)"
+    " FROM STDIN"
 )
 
 UserDate = tuple[UUID, dt.date]

@@ -41,7 +41,7 @@ def derive_live_duty_id(user_id: UUID, date: dt.date) -> UUID:
 def choose_live_start_time(executive: Employee, now: dt.datetime) -> dt.datetime:
     """Returns a start on today's date that leaves the beat part-way done at `now`."""
     today = get_company_date(now)
-    stagger = dt.timedelta(minutes=create_random("stagger", executive.code).randint(0, 45))
+    stagger = dt.timedelta(minutes=create_random("stagger", executive.code, today).randint(0, 45))
     duration = now - choose_start_time(executive, today)
     duration = min(max(duration, MIN_DUTY_DURATION + stagger), MAX_DUTY_DURATION - stagger)
     return max(now - duration, combine_company_time(today))

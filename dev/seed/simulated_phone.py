@@ -22,8 +22,8 @@ from streets import Position, build_street_path, get_pin, scatter_position
 from track import estimate_battery_percent
 from workday import Stop
 
-STEP_M = 70
-VISIT_TICK_COUNT = 24
+STEP_M = 50
+VISIT_TICK_COUNT = 12
 ORDER_PROBABILITY = 0.75
 
 
@@ -103,10 +103,12 @@ class SimulatedPhone:
         self.post("/visits", visit)
         return visit_id
 
-    def complete_visit(self, visit_id: str, customer: Customer) -> Iterator[None]:
+    def wait_at_customer(self) -> Iterator[None]:
         for _ in range(VISIT_TICK_COUNT):
             self.send_ping()
             yield
+
+    def complete_visit(self, visit_id: str, customer: Customer) -> None:
         outcome = {
             "outcome": "NO_ORDER",
             "outcomeReason": self.random.choice(texts.NO_ORDER_REASONS),
@@ -137,10 +139,12 @@ class SimulatedPhone:
             ]
 
         for visit_id, customer in open_visits:
-            yield from self.complete_visit(visit_id, customer)
+            self.complete_visit(visit_id, customer)
         for stop in stops:
             if stop.customer.id not in completed_ids:
                 yield from self.ride_to(scatter_position(self.random, get_pin(stop.customer), 18))
-                yield from self.complete_visit(self.check_in(stop), stop.customer)
+                visit_id = self.check_in(stop)
+                yield from self.wait_at_customer()
+                self.complete_visit(visit_id, stop.customer)
         for stop in cycle(stops):
             yield from self.ride_to(get_pin(stop.customer))

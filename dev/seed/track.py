@@ -13,6 +13,7 @@ class Ping(NamedTuple):
     accuracy_m: float
     captured_at: dt.datetime
     battery: int
+    is_mocked: bool = False
 
 
 class Sampling(NamedTuple):
