@@ -7,6 +7,8 @@ import BottomSheet from "./BottomSheet";
 import Button from "./Button";
 import Chip from "./Chip";
 import TextBox from "./TextBox";
+import useOverlay from "./useOverlay";
+import { DISCARD_PROMPT } from "./useUnsavedChangesGuard";
 
 const OpenReasonSheet = ({
     message,
@@ -16,8 +18,10 @@ const OpenReasonSheet = ({
     isRequired = true,
     isDestructive = false,
     onSubmit,
+    onClose,
     ...sheetProps
 }) => {
+    const { confirmAction } = useOverlay();
     const [text, setText] = useState("");
     const [hasSubmitted, setHasSubmitted] = useState(false);
     const reason = text.trim();
@@ -29,9 +33,17 @@ const OpenReasonSheet = ({
         return isMissing ? undefined : onSubmit(reason);
     };
 
+    const requestClose = async () => {
+        const hasTypedText = reason !== "" && !reasons.includes(reason);
+        if (!hasTypedText || (await confirmAction(DISCARD_PROMPT))) {
+            onClose();
+        }
+    };
+
     return (
         <BottomSheet
             {...sheetProps}
+            onClose={requestClose}
             footer={
                 <Button
                     label={submitLabel}

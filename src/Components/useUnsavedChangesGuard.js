@@ -2,9 +2,9 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useCallback, useRef } from "react";
 import useOverlay from "./useOverlay";
 
-const DISCARD_PROMPT = {
+export const DISCARD_PROMPT = {
     title: "Discard your changes?",
-    message: "What you entered on this screen has not been saved.",
+    message: "What you entered has not been saved.",
     confirmLabel: "Discard",
     cancelLabel: "Keep editing",
     isDestructive: true,

@@ -71,6 +71,15 @@ describe("ReasonSheet", () => {
         expect(onSubmit).toHaveBeenCalledWith("Owner away");
     });
 
+    test("asks before typed text is discarded", () => {
+        renderReasonSheet();
+
+        fireEvent.changeText(screen.getByLabelText("Reason"), "Road works");
+        pressControl("button", "Close");
+
+        expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
+    });
+
     test("refuses a blank reason", () => {
         const onSubmit = renderReasonSheet();
 
