@@ -88,10 +88,14 @@ def create_user(session: Session, request: UserCreate, initial_password: str) ->
     return user
 
 
-def update_user(session: Session, user_id: UUID, request: UserUpdate) -> User:
+def lock_user(session: Session, user_id: UUID) -> User:
     acquire_lock(session, USERS_LOCK)
-    user = get_record(session, User, user_id)
-    _check_identifiers(session, request, user_id)
+    return get_record(session, User, user_id)
+
+
+def update_user(session: Session, user: User, request: UserUpdate) -> None:
+    """`user` must come from `lock_user`."""
+    _check_identifiers(session, request, user.id)
     apply_changes(user, request.model_dump(include=COLUMN_FIELDS, exclude_unset=True))
     _check_admin_remains(session, user)
     if request.territory_ids is not None:
@@ -105,4 +109,3 @@ def update_user(session: Session, user_id: UUID, request: UserUpdate) -> User:
             successor = get_supervisor(session, request.successor_id, "successorId")
         transfer_team(session, user, successor)
     session.flush()
-    return user

@@ -6,6 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from beatbook.errors import InvalidFieldError, RuleViolationError
+from beatbook.leave.approvers import reassign_pending_leave
 from beatbook.master_data import get_referenced_record, is_in_subtree
 from beatbook.users.models import Role, User
 
@@ -29,7 +30,7 @@ def assign_supervisor(session: Session, user: User, supervisor: User | None) -> 
         message = f"supervisorId={supervisor.id} is id={user.id} or reports to that user"
         raise RuleViolationError("supervisor_cycle", message, {"supervisorId": message})
     user.supervisor = supervisor
-    session.flush()
+    reassign_pending_leave(session, user)
 
 
 def transfer_team(session: Session, user: User, successor: User | None) -> None:

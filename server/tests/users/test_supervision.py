@@ -1,5 +1,6 @@
 import pytest
 
+from beatbook.company_time import get_today
 from beatbook.users.models import Role
 from tests import factories
 
@@ -82,3 +83,21 @@ def test_team_stays_with_a_head_who_becomes_an_admin(admin_client, head, executi
     update_user(admin_client, head, role="ADMIN")
 
     assert get_supervisor_name(admin_client, executive) == "Hari"
+
+
+def test_pending_leave_moves_with_the_supervisor(session, admin_client, executive, other_head):
+    leave = factories.create_leave_request(session, executive, get_today(), get_today())
+
+    update_user(admin_client, executive, supervisorId=str(other_head.id))
+
+    session.refresh(leave)
+    assert leave.approver_id == other_head.id
+
+
+def test_pending_leave_moves_to_the_successor(session, admin_client, head, executive, other_head):
+    leave = factories.create_leave_request(session, executive, get_today(), get_today())
+
+    update_user(admin_client, head, active=False, successorId=str(other_head.id))
+
+    session.refresh(leave)
+    assert leave.approver_id == other_head.id
