@@ -1,0 +1,11 @@
+import { formatCount, formatDate, joinDetails } from "../../Config/formatters";
+import { LEAVE_TYPE_LABELS } from "../../Config/labels";
+import { countDays } from "../../Domain/dates";
+
+/** "Mon 18 Jan", "Mon 18 Jan – Tue 19 Jan" */
+export const formatLeaveDates = ({ from, to }) =>
+    from === to ? formatDate(from) : `${formatDate(from)} – ${formatDate(to)}`;
+
+/** "Casual leave · 2 days" */
+export const formatLeaveSummary = ({ type, from, to }) =>
+    joinDetails(`${LEAVE_TYPE_LABELS[type]} leave`, formatCount(countDays(from, to), "day"));

@@ -1,0 +1,34 @@
+import { useMemo } from "react";
+import { collectSubtreeIds } from "../../Domain/records";
+import { createSearchIndex, searchRecords } from "../../Domain/search";
+import { useRecords } from "../../Stores/useRecords";
+
+const getSearchText = ({ name, code, address }) => `${name} ${code} ${address ?? ""}`;
+
+/**
+ * Returns the `matches` among the `customers` that are not yet `stops`, and the options of the
+ * territory filter. A null `territoryId` matches every territory.
+ */
+export const useCustomerCandidates = ({ customers, stops, territoryId, query }) => {
+    const territories = useRecords("territories");
+    const index = useMemo(() => createSearchIndex(customers, getSearchText), [customers]);
+
+    const territoryOptions = useMemo(() => {
+        const usedIds = new Set(customers.map(customer => customer.territoryId));
+        const options = territories
+            .filter(({ id }) => usedIds.has(id))
+            .map(({ id, name }) => ({ value: id, label: name }));
+        return [{ value: null, label: "All" }, ...options];
+    }, [customers, territories]);
+
+    const matches = useMemo(() => {
+        const stopIds = new Set(stops.map(({ id }) => id));
+        const territoryIds = territoryId && new Set(collectSubtreeIds(territoryId, territories));
+        return searchRecords(index, query).filter(
+            customer =>
+                !stopIds.has(customer.id) && (territoryIds?.has(customer.territoryId) ?? true),
+        );
+    }, [index, query, stops, territoryId, territories]);
+
+    return { matches, territoryOptions };
+};
