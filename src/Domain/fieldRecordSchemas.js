@@ -1,0 +1,60 @@
+import { z } from "zod";
+import { getToday } from "./dates";
+
+export const MAX_PHOTO_COUNT = 3;
+export const MAX_RATING = 5;
+const MAX_PARTICIPANT_COUNT = 50;
+
+const optionalText = z.string().trim();
+const requireText = message => z.string(message).trim().min(1, message);
+const convertEmptyToNull = text => text || null;
+
+const activityDate = z
+    .string()
+    .refine(date => date <= getToday(), "Choose today or an earlier date.");
+const photoUrls = z.array(z.string()).max(MAX_PHOTO_COUNT);
+const requiredPhotoUrls = photoUrls.min(1, "Add at least one photo.");
+
+// Each schema turns a form's values into the fields of its request.
+
+export const feedbackSchema = z.object({
+    customerId: requireText("Choose the customer."),
+    itemId: z.string().nullable(),
+    kind: requireText("Choose complaint or feedback."),
+    text: requireText("Describe what the customer said."),
+    photoUrls: requiredPhotoUrls,
+});
+
+export const competitorRecordSchema = z.object({
+    customerId: z.string().nullable(),
+    brand: requireText("Enter the competitor's brand."),
+    product: requireText("Enter the product."),
+    price: optionalText
+        // The decimal keypad of some regions has a comma in place of the point.
+        .regex(/^(\d{1,7}([.,]\d{1,2})?)?$/, "Enter a price such as 120 or 120.50.")
+        .transform(price => convertEmptyToNull(price.replace(",", "."))),
+    scheme: optionalText.transform(convertEmptyToNull),
+    notes: optionalText,
+    photoUrls: requiredPhotoUrls,
+});
+
+export const promotionSchema = z.object({
+    type: requireText("Choose the type of activity."),
+    date: activityDate,
+    place: requireText("Enter where it took place."),
+    attendees: optionalText.regex(/^\d{1,4}$/, "Enter how many people came.").transform(Number),
+    notes: optionalText,
+    photoUrls,
+});
+
+export const coachingCallSchema = z.object({
+    date: activityDate,
+    seIds: z
+        .array(z.string())
+        .min(1, "Choose who you went with.")
+        .max(MAX_PARTICIPANT_COUNT, `Choose up to ${MAX_PARTICIPANT_COUNT} people.`),
+    markets: requireText("Enter the markets you covered."),
+    observations: requireText("Write down what you saw."),
+    rating: z.number("Choose a rating.").min(1).max(MAX_RATING),
+    actions: optionalText,
+});

@@ -1,0 +1,68 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import Icon from "../../Components/Icon";
+import Touchable from "../../Components/Touchable";
+import { colors, radius, sizes, spacing } from "../../Config/theme";
+import { MAX_PHOTO_COUNT } from "../../Domain/fieldRecordSchemas";
+import PhotoViewer from "./PhotoViewer";
+import Thumbnail from "./Thumbnail";
+
+/** A row of thumbnails that open full screen. With `onRemove(url)` each has a remove button. */
+const PhotoGrid = ({ urls, onRemove }) => {
+    const [openIndex, setOpenIndex] = useState(null);
+
+    const renderPhoto = (url, index) => (
+        <>
+            <Touchable label={`Open photo ${index + 1}`} onPress={() => setOpenIndex(index)}>
+                <Thumbnail url={url} />
+            </Touchable>
+            {onRemove && (
+                <Touchable
+                    label={`Remove photo ${index + 1}`}
+                    onPress={() => onRemove(url)}
+                    style={styles.removeTarget}
+                >
+                    <View style={styles.removeBadge}>
+                        <Icon name="x" size="small" color="onPrimary" />
+                    </View>
+                </Touchable>
+            )}
+        </>
+    );
+
+    return (
+        <>
+            <View style={styles.row}>
+                {Array.from({ length: MAX_PHOTO_COUNT }, (_, index) => (
+                    <View key={urls[index] ?? index} style={styles.cell}>
+                        {urls[index] ? renderPhoto(urls[index], index) : null}
+                    </View>
+                ))}
+            </View>
+            {openIndex !== null && (
+                <PhotoViewer
+                    urls={urls}
+                    initialIndex={openIndex}
+                    onClose={() => setOpenIndex(null)}
+                />
+            )}
+        </>
+    );
+};
+
+const styles = StyleSheet.create({
+    row: { flexDirection: "row", gap: spacing.sm },
+    cell: { flex: 1 },
+    removeTarget: {
+        position: "absolute",
+        top: 0,
+        right: 0,
+        width: sizes.touchTarget,
+        height: sizes.touchTarget,
+        alignItems: "flex-end",
+        padding: spacing.xs,
+    },
+    removeBadge: { padding: spacing.xs, borderRadius: radius.pill, backgroundColor: colors.text },
+});
+
+export default PhotoGrid;

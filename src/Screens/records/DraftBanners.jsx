@@ -1,0 +1,26 @@
+import { useNavigation } from "@react-navigation/native";
+import Banner from "../../Components/Banner";
+import { useRecordsById } from "../../Stores/useRecords";
+
+/** Offers to continue each of `drafts`, which belong to the form of `type`. */
+const DraftBanners = ({ type, drafts }) => {
+    const navigation = useNavigation();
+    const customersById = useRecordsById("customers");
+
+    return drafts.map(({ recordId, customerId, values }) => {
+        const customer = customersById.get(values.customerId);
+        return (
+            <Banner
+                key={recordId}
+                icon="edit-3"
+                message={customer ? `Unfinished draft for ${customer.name}` : "Unfinished draft"}
+                action={{
+                    label: "Continue",
+                    onPress: () => navigation.navigate(type.formRoute, { customerId }),
+                }}
+            />
+        );
+    });
+};
+
+export default DraftBanners;

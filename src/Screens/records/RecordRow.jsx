@@ -1,0 +1,54 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
+import AppText from "../../Components/AppText";
+import IconBadge from "../../Components/IconBadge";
+import ListRow from "../../Components/ListRow";
+import StatusChip from "../../Components/StatusChip";
+import UploadChip from "../../Components/UploadChip";
+import { formatCount, formatDate, joinDetails } from "../../Config/formatters";
+import { sizes } from "../../Config/theme";
+import { MAX_RATING } from "../../Domain/fieldRecordSchemas";
+import Thumbnail from "../photos/Thumbnail";
+import { getAuthorName } from "./recordTypes";
+
+const RecordRow = ({ type, record, isAuthorShown = false }) => {
+    const navigation = useNavigation();
+    const { title, subtitle, excerpt } = type.summarizeRecord(record);
+    const { photoUrls = [], rating, uploadStatus } = record;
+    const ratingChip = rating && (
+        <StatusChip icon="star" tone="amber" label={`${rating} of ${MAX_RATING}`} />
+    );
+
+    return (
+        <ListRow
+            leading={
+                photoUrls.length > 0 ? (
+                    <Thumbnail url={photoUrls[0]} style={styles.thumbnail} />
+                ) : (
+                    <IconBadge icon={type.icon} tone={type.tone} />
+                )
+            }
+            overline={joinDetails(
+                formatDate(record.date),
+                isAuthorShown && getAuthorName(record),
+                photoUrls.length > 1 && formatCount(photoUrls.length, "photo"),
+            )}
+            title={title}
+            subtitle={subtitle}
+            trailing={uploadStatus ? <UploadChip uploadStatus={uploadStatus} /> : ratingChip}
+            onPress={() => navigation.navigate(type.detailRoute, { id: record.id })}
+        >
+            {excerpt ? (
+                <AppText variant="caption" numberOfLines={2}>
+                    {excerpt}
+                </AppText>
+            ) : null}
+        </ListRow>
+    );
+};
+
+const styles = StyleSheet.create({
+    thumbnail: { width: sizes.badge },
+});
+
+export default RecordRow;
