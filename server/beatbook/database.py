@@ -31,6 +31,7 @@ from beatbook.settings import PoolSettings, get_settings
 POOL_SIZE = PoolSettings().database_pool_size
 # Connections beyond POOL_SIZE serve work outside requests: jobs and live sockets.
 POOL_OVERFLOW = 5
+AUTOCOMMIT_POOL_SIZE = 4
 # JIT compilation costs more than any of the short statements that this server runs.
 CONNECTION_ARGUMENTS = {"options": "-c timezone=UTC -c jit=off", "connect_timeout": 5}
 
@@ -57,14 +58,25 @@ class Base(DeclarativeBase):
     }
 
 
-@cache
-def get_engine() -> Engine:
+def _create_engine(**options: Any) -> Engine:
     return create_engine(
         get_settings().database_url,
-        pool_size=POOL_SIZE,
-        max_overflow=POOL_OVERFLOW,
         connect_args=CONNECTION_ARGUMENTS,
         hide_parameters=True,
+        **options,
+    )
+
+
+@cache
+def get_engine() -> Engine:
+    return _create_engine(pool_size=POOL_SIZE, max_overflow=POOL_OVERFLOW)
+
+
+@cache
+def get_autocommit_engine() -> Engine:
+    """Returns the engine for requests that are one statement, and so need no BEGIN or COMMIT."""
+    return _create_engine(
+        pool_size=AUTOCOMMIT_POOL_SIZE, max_overflow=0, isolation_level="AUTOCOMMIT"
     )
 
 

@@ -9,8 +9,9 @@ from sqlalchemy.orm import Session
 from beatbook.auth.service import delete_expired_rows
 from beatbook.company_time import get_current_time
 from beatbook.database import open_session
+from beatbook.tracking.service import close_overdue_sessions
 
-JOBS = (delete_expired_rows,)
+JOBS = (close_overdue_sessions, delete_expired_rows)
 
 
 def run_job(job: Callable[[Session], None]) -> None:

@@ -31,10 +31,12 @@ from beatbook.plans.router import router as plans_router
 from beatbook.price_lists.router import router as price_lists_router
 from beatbook.promotions.router import router as promotions_router
 from beatbook.reports.router import router as reports_router
+from beatbook.summary.router import router as summary_router
 from beatbook.sync.router import router as sync_router
 from beatbook.targets.router import router as targets_router
 from beatbook.team.router import router as team_router
 from beatbook.team.router import socket_router as team_socket_router
+from beatbook.tracking.router import ping_router
 from beatbook.tracking.router import router as tracking_router
 from beatbook.users.router import router as users_router
 from beatbook.visits.router import router as visits_router
@@ -58,6 +60,7 @@ AUTHENTICATED_ROUTERS = (
     price_lists_router,
     promotions_router,
     reports_router,
+    summary_router,
     sync_router,
     targets_router,
     team_router,
@@ -79,8 +82,7 @@ def create_app() -> FastAPI:
         version=version("beatbook"),
         lifespan=run_lifespan,
         # The interactive documentation pages load scripts from a third-party host.
-        docs_url=None,
-        redoc_url=None,
+        docs=None,
         responses={
             "4XX": {"model": ErrorResponse, "description": "The request was refused."},
             "5XX": {"model": ErrorResponse, "description": "The request failed; retry it."},
@@ -90,6 +92,8 @@ def create_app() -> FastAPI:
     app.add_middleware(GZipMiddleware, minimum_size=2048, compresslevel=3)
     app.add_middleware(ApiMiddleware)
 
+    # Routes are matched in order, so the most frequent one comes first.
+    app.include_router(ping_router)
     app.include_router(health_router)
     app.include_router(public_auth_router)
     app.include_router(team_socket_router)

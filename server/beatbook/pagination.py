@@ -9,7 +9,7 @@ from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import Field, StringConstraints, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import Select, SQLColumnExpression, tuple_
+from sqlalchemy import Label, Select, SQLColumnExpression, tuple_
 from sqlalchemy.orm import Session
 
 from beatbook.errors import InvalidFieldError
@@ -44,7 +44,8 @@ _CURSOR_VALUE_TYPES: dict[type, Any] = {
 @cache
 def _get_cursor_adapter(key_types: tuple[type, ...]) -> TypeAdapter[tuple[Any, ...]]:
     value_types = tuple(_CURSOR_VALUE_TYPES.get(key_type, key_type) for key_type in key_types)
-    return TypeAdapter(GenericAlias(tuple, value_types))
+    tuple_type: Any = GenericAlias(tuple, value_types)
+    return TypeAdapter(tuple_type)
 
 
 def _decode_cursor(cursor: str, key_types: tuple[type, ...]) -> tuple[Any, ...]:
@@ -67,7 +68,9 @@ def get_page(
 
     `sort_key` holds typed, non-null expressions and ends with a unique one.
     """
-    columns = [column.label(f"sort_key_{index}") for index, column in enumerate(sort_key)]
+    columns: list[Label[Any]] = [
+        column.label(f"sort_key_{index}") for index, column in enumerate(sort_key)
+    ]
     if query.cursor:
         key_types = tuple(column.type.python_type for column in columns)
         key, last_key = tuple_(*sort_key), _decode_cursor(query.cursor, key_types)

@@ -11,7 +11,7 @@ from sqlalchemy.orm import Session
 
 from beatbook.auth.passwords import password_context
 from beatbook.auth.service import create_login
-from beatbook.database import get_engine
+from beatbook.database import get_autocommit_engine, get_engine
 from beatbook.main import create_app
 from beatbook.migrations.runner import upgrade_schema
 from beatbook.models import metadata
@@ -53,6 +53,7 @@ def database_url(tmp_path_factory):
             yield format_database_url(database_name)
         finally:
             get_engine().dispose()
+            get_autocommit_engine().dispose()
             execute_on_server(f"DROP DATABASE {database_name} WITH (FORCE)")
 
 

@@ -1,5 +1,5 @@
 import sys
-from typing import Annotated
+from typing import Annotated, Any
 
 import typer
 from pydantic import TypeAdapter, ValidationError
@@ -20,7 +20,7 @@ PasswordStdinOption = Annotated[
 ]
 
 
-def _validate_text(label: str, value: str, text_type: object) -> str:
+def _validate_text(label: str, value: str, text_type: Any) -> str:
     try:
         return TypeAdapter[str](text_type).validate_python(value)
     except ValidationError as error:

@@ -1,4 +1,5 @@
 import datetime as dt
+from functools import cache
 from typing import NamedTuple
 from uuid import UUID
 
@@ -33,15 +34,20 @@ class InvalidRefreshTokenError(ApiError):
         )
 
 
+@cache
+def _get_signing_key() -> jwt.Key:
+    return jwt.Key.from_secret(get_settings().jwt_secret.get_secret_value(), ALGORITHM)
+
+
 def _encode_token(login: Login, audience: str, expires_at: dt.datetime, **claims: str) -> str:
     payload = {"sub": str(login.user_id), "sid": str(login.id), "aud": audience, "exp": expires_at}
-    return jwt.encode(payload | claims, get_settings().jwt_secret.get_secret_value(), ALGORITHM)
+    return jwt.encode(payload | claims, _get_signing_key(), ALGORITHM)
 
 
 def _decode_token(token: str, audience: str) -> TokenClaims:
     payload = jwt.decode(
         token,
-        get_settings().jwt_secret.get_secret_value(),
+        _get_signing_key(),
         [ALGORITHM],
         audience=audience,
         options={"require": ["sub", "sid", "exp"]},

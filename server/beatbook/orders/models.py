@@ -69,3 +69,6 @@ class Order(OwnedRecord):
     @property
     def client_id(self) -> UUID:
         return self.id
+
+
+ORDER_SORT_KEY = (Order.date, Order.placed_at, Order.id)

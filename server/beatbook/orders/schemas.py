@@ -1,8 +1,14 @@
 import datetime as dt
+from typing import Annotated
 from uuid import UUID
 
+from pydantic import Field
+
 from beatbook.orders.models import OrderStatus
-from beatbook.wire import Money, WireModel
+from beatbook.wire import Money, Price, RequiredShortText, ShortText, Timestamp, WireModel
+
+MAX_LINE_COUNT = 200
+MAX_QUANTITY = 9999
 
 
 class OrderLineRead(WireModel):
@@ -34,3 +40,22 @@ class OrderRead(WireModel):
     cancel_reason: str | None
     flags: list[str]
     lines: list[OrderLineRead]
+
+
+class OrderLineCreate(WireModel):
+    item_id: UUID
+    qty: Annotated[int, Field(ge=1, le=MAX_QUANTITY, strict=True)]
+    unit_price: Price
+
+
+class OrderCreate(WireModel):
+    client_id: UUID
+    visit_id: UUID
+    placed_at: Timestamp
+    remarks: ShortText | None = None
+    lines: Annotated[list[OrderLineCreate], Field(min_length=1, max_length=MAX_LINE_COUNT)]
+
+
+class OrderCancellation(WireModel):
+    cancelled_at: Timestamp
+    reason: RequiredShortText

@@ -2,7 +2,7 @@ import datetime as dt
 from uuid import UUID
 
 from beatbook.reports.models import NonVisitReason, ReportKind
-from beatbook.wire import WireModel
+from beatbook.wire import BoundedDate, LongText, Timestamp, WireModel
 
 
 class ReportRead(WireModel):
@@ -15,3 +15,12 @@ class ReportRead(WireModel):
     notes: str
     submitted_at: dt.datetime
     is_superseded: bool
+
+
+class ReportCreate(WireModel):
+    id: UUID
+    date: BoundedDate
+    kind: ReportKind
+    non_visit_reason: NonVisitReason | None = None
+    notes: LongText | None = None
+    submitted_at: Timestamp

@@ -50,6 +50,9 @@ class LocationPing(Base):
     """Every uploaded ping, implausible ones included."""
 
     __tablename__ = "location_pings"
+    __table_args__ = (
+        Index("ix_location_pings_mocked", "session_id", postgresql_where=text("is_mocked")),
+    )
 
     # The primary key serves both de-duplication and reading a session's route.
     session_id: Mapped[UUID] = mapped_column(ForeignKey("duty_sessions.id"), primary_key=True)

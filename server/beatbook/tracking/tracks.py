@@ -54,9 +54,7 @@ def refresh_distances(session: Session, duty_session_filter: ColumnElement[bool]
         .with_for_update(of=DutySession, key_share=True)
     ).all()
     for index in range(0, len(stale_sessions), REFRESH_BATCH_SIZE):
-        versions = {
-            id_: version for id_, version in stale_sessions[index : index + REFRESH_BATCH_SIZE]
-        }
+        versions = dict(stale_sessions[index : index + REFRESH_BATCH_SIZE])
         session.execute(
             update(DutySession),
             [

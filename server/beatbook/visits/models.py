@@ -57,3 +57,6 @@ class StopSkip(OwnedRecord):
     stop_id: Mapped[UUID] = mapped_column(ForeignKey("beat_stops.id"))
     customer_id: Mapped[UUID] = mapped_column(ForeignKey("customers.id"))
     reason: Mapped[str]
+
+
+VISIT_SORT_KEY = (Visit.date, Visit.check_in_at, Visit.id)

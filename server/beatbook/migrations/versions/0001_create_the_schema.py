@@ -151,7 +151,9 @@ def create_tables() -> None:
             nullable=False,
         ),
         sa.CheckConstraint(
-            "(kind = 'DAILY' AND date IS NOT NULL AND weekday IS NULL) OR (kind = 'WEEKLY' AND date IS NULL AND weekday IS NOT NULL AND weekday BETWEEN 1 AND 7)",
+            "(kind = 'DAILY' AND date IS NOT NULL AND weekday IS NULL)"
+            " OR (kind = 'WEEKLY' AND date IS NULL AND weekday IS NOT NULL"
+            " AND weekday BETWEEN 1 AND 7)",
             name=op.f("ck_beat_plans_schedule_matches_kind"),
         ),
         sa.ForeignKeyConstraint(
@@ -986,4 +988,11 @@ def create_tables() -> None:
         sa.ForeignKeyConstraint(["item_id"], ["items.id"], name=op.f("fk_order_lines_item_id")),
         sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_order_lines_order_id")),
         sa.PrimaryKeyConstraint("order_id", "seq", name=op.f("pk_order_lines")),
+    )
+    op.create_index(
+        "ix_location_pings_mocked",
+        "location_pings",
+        ["session_id"],
+        unique=False,
+        postgresql_where=sa.text("is_mocked"),
     )
