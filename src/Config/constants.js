@@ -9,13 +9,16 @@ export const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
 export const OFF_SITE_DISTANCE_M = 300;
 export const POSITION_TIMEOUT_MS = 20 * SECOND_MS;
+/** A position must be this accurate to become a customer's pin. */
+export const MAX_PIN_ACCURACY_M = 50;
 
 export const MAX_QUANTITY = 9999;
 export const MAX_ORDER_LINE_COUNT = 200;
 export const MAX_REMARKS_LENGTH = 500;
 export const MAX_REASON_LENGTH = 500;
 export const MAX_NOTES_LENGTH = 2000;
-export const MAX_NAME_LENGTH = 120;
+export const MAX_NAME_LENGTH = 200;
+export const MAX_PHONE_LENGTH = 50;
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 128;
 

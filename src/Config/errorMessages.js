@@ -33,6 +33,7 @@ const ERROR_MESSAGES = {
     report_exists: "There is already a report for that date.",
     report_has_visits: "You made visits on that date. Send an end-of-day report instead.",
     report_date_in_future: "A report can't be for a future date.",
+    leave_not_pending: "This leave request has already been decided or cancelled.",
     leave_overlap: "You already have leave on some of these dates. Choose other dates.",
 };
 

@@ -18,6 +18,12 @@ export const createLine = (item, qty) => ({
     unitPrice: item.price,
 });
 
+/** Prices `quantities` ([{itemId, qty}]) as of now, without the items that are no longer sold. */
+export const createLines = (quantities, itemsById) =>
+    quantities
+        .filter(({ itemId }) => itemsById.get(itemId)?.active)
+        .map(({ itemId, qty }) => createLine(itemsById.get(itemId), qty));
+
 /**
  * Returns `lines` with `line.qty` of `line.itemId`. A line that exists keeps its price, and a
  * quantity of 0 removes it.

@@ -25,7 +25,7 @@ export const computeAchievementPercent = (achieved, target) =>
 /**
  * Returns the month's progress, with money in minor units. `summary` and `cached` come from the
  * same sync, so the difference between `confirmed` and `cached` is what the server has stored
- * since. `cached`, `confirmed` and `merged` are each `{orders, visits}`.
+ * since. `cached` and `merged` are `{orders, visits}`; `confirmed` is `{orders}`.
  */
 export const computeMonthProgress = ({ month, summary, target, cached, confirmed, merged }) => {
     const selectMonth = records => records.filter(({ date }) => toMonth(date) === month);

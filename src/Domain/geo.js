@@ -1,3 +1,5 @@
+import { OFF_SITE_DISTANCE_M } from "../Config/constants";
+
 const EARTH_RADIUS_M = 6371008.8;
 
 const toRadians = degrees => (degrees * Math.PI) / 180;
@@ -25,3 +27,7 @@ export const computePathLengthM = points => {
         .slice(1)
         .reduce((sum, point, index) => sum + computeDistanceM(path[index], point), 0);
 };
+
+/** Returns true when a check-in at `position` (null without one) needs a reason. */
+export const needsCheckInReason = (position, customer) =>
+    position === null || findDistanceM(position, customer) > OFF_SITE_DISTANCE_M;

@@ -1,7 +1,7 @@
 // An order's weight halves about every four orders.
 const RECENCY_DECAY = 0.85;
 const USUAL_QUANTITY_SAMPLE_SIZE = 5;
-const USUAL_ORDER_SAMPLE_SIZE = 10;
+export const USUAL_ORDER_SAMPLE_SIZE = 10;
 const MIN_USUAL_ORDER_COUNT = 2;
 const MIN_USUAL_ITEM_SHARE = 0.4;
 const UNUSUAL_QUANTITY_FACTOR = 3;

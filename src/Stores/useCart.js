@@ -9,5 +9,5 @@ export const useCart = selector => {
 
 export const useCartLines = () => useCart(({ lines }) => lines);
 
-export const useCartQuantity = itemId =>
-    useCart(({ lines }) => lines.find(line => line.itemId === itemId)?.qty ?? 0);
+export const useCartLine = itemId =>
+    useCart(({ lines }) => lines.find(line => line.itemId === itemId));

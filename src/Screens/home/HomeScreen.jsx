@@ -1,5 +1,102 @@
+import { useState } from "react";
+import { usePendingApprovalCount } from "../../Api/leave";
+import AppText from "../../Components/AppText";
+import CacheState from "../../Components/CacheState";
+import HeaderChip from "../../Components/HeaderChip";
 import Screen from "../../Components/Screen";
+import SectionTitle from "../../Components/SectionTitle";
+import { formatDate, joinDetails } from "../../Config/formatters";
+import { getHour, toMonth } from "../../Domain/dates";
+import SideMenu from "../../Routes/SideMenu";
+import { useAccount } from "../../Stores/ServicesContext";
+import { useBeat, useBeatName } from "../../Stores/useBeat";
+import { useToday } from "../../Stores/useNow";
+import { useProfile } from "../../Stores/useRecords";
+import { useIsOnline, useUploadCounts } from "../../Stores/useSyncStatus";
+import SetupChecklistCard from "../admin/SetupChecklistCard";
+import TeamSummaryCard from "../team/TeamSummaryCard";
+import DutyCard from "./DutyCard";
+import HomeNotices from "./HomeNotices";
+import ModuleTiles from "./ModuleTiles";
+import NextStopCard from "./NextStopCard";
+import TargetCard from "./TargetCard";
+import { ADMIN_TILES, FIELD_TILES, TEAM_TILES } from "./tiles";
+import usePermissionsIntroduction from "./usePermissionsIntroduction";
 
-const HomeScreen = () => <Screen title="Beatbook" leftAction={null} />;
+const getGreeting = hour => {
+    if (hour < 12) {
+        return "Good morning";
+    }
+    return hour < 17 ? "Good afternoon" : "Good evening";
+};
+
+const UploadsChip = ({ onPress }) => {
+    const { unsentCount } = useUploadCounts();
+    const isOnline = useIsOnline();
+    if (isOnline && unsentCount === 0) {
+        return null;
+    }
+    return (
+        <HeaderChip
+            icon={isOnline ? "upload-cloud" : "wifi-off"}
+            label={unsentCount > 0 ? String(unsentCount) : "Offline"}
+            accessibilityLabel={`${isOnline ? "" : "Offline, "}${unsentCount} waiting to upload`}
+            onPress={onPress}
+        />
+    );
+};
+
+const TeamSection = () => (
+    <>
+        <TeamSummaryCard />
+        <ModuleTiles tiles={TEAM_TILES} badgeCounts={{ Approvals: usePendingApprovalCount() }} />
+        <SectionTitle title="Your own day" />
+    </>
+);
+
+const HomeScreen = ({ navigation }) => {
+    const { scheduler, queryClient } = useAccount();
+    const { user, company } = useProfile();
+    const today = useToday();
+    const { stops } = useBeat(today);
+    const beatName = useBeatName(stops);
+    const [isMenuOpen, setIsMenuOpen] = useState(false);
+    usePermissionsIntroduction();
+
+    return (
+        <Screen
+            isOverlapping
+            title={
+                <>
+                    {getGreeting(getHour(Date.now()))},{" "}
+                    <AppText variant="heading" color="accent">
+                        {user.name.split(" ")[0]}
+                    </AppText>
+                </>
+            }
+            subtitle={joinDetails(formatDate(today), beatName ? `${beatName} beat` : company.name)}
+            leftAction={{ icon: "menu", label: "Menu", onPress: () => setIsMenuOpen(true) }}
+            right={<UploadsChip onPress={() => navigation.navigate("Uploads")} />}
+            banner={<HomeNotices />}
+            onRefresh={() => Promise.all([scheduler.refresh(), queryClient.invalidateQueries()])}
+        >
+            {user.role === "ADMIN" && (
+                <>
+                    <SetupChecklistCard />
+                    <ModuleTiles tiles={ADMIN_TILES} />
+                    <SectionTitle title="Field team" />
+                </>
+            )}
+            {user.role !== "SE" && <TeamSection />}
+            <CacheState collection="customers" skeleton="card">
+                <DutyCard today={today} stopCount={stops.length} />
+                <NextStopCard stops={stops} />
+                <TargetCard month={toMonth(today)} />
+            </CacheState>
+            <ModuleTiles tiles={FIELD_TILES} />
+            {isMenuOpen && <SideMenu onClose={() => setIsMenuOpen(false)} />}
+        </Screen>
+    );
+};
 
 export default HomeScreen;

@@ -8,6 +8,16 @@ import { isSessionOpen } from "../../Domain/duty";
 export const OWN_SESSION_KEY = "dutySessionId";
 export const DUTY_PERMISSIONS = ["location", "backgroundLocation"];
 
+/** Resolves with the name of a permission that duty needs and lacks, or with null. */
+export const findMissingDutyPermission = async permissions => {
+    for (const name of DUTY_PERMISSIONS) {
+        if ((await permissions.getStatus(name)) !== "granted") {
+            return name;
+        }
+    }
+    return null;
+};
+
 /** Returns the open session that this phone started, or null. */
 export const findActiveSession = ({ records, drafts }) => {
     const sessionId = drafts.get(OWN_SESSION_KEY);
@@ -18,11 +28,9 @@ export const findActiveSession = ({ records, drafts }) => {
 /** Starts and ends the working day, and files its report. */
 export const createDuty = ({ platform, api, records, drafts, uploadQueue, tracker, visits }) => {
     const assertLocationAvailable = async () => {
-        for (const name of DUTY_PERMISSIONS) {
-            const status = await platform.permissions.getStatus(name);
-            if (status !== "granted") {
-                throw new AppError("permission_required", `permission=${name} is ${status}`);
-            }
+        const permission = await findMissingDutyPermission(platform.permissions);
+        if (permission !== null) {
+            throw new AppError("permission_required", `permission=${permission} is not granted`);
         }
         if (!(await platform.location.isLocationEnabled())) {
             throw new AppError("location_disabled", "the location service is switched off");

@@ -9,7 +9,6 @@ import {
 } from "../../Domain/cart";
 import { getNowIso, toDate } from "../../Domain/dates";
 import { toDecimalString } from "../../Domain/money";
-import { indexById } from "../../Domain/records";
 
 export const CART_KEY = "cart";
 const EMPTY_CART = { lines: [], remarks: "" };
@@ -67,21 +66,9 @@ export const createOrders = ({ records, drafts, uploadQueue, getOpenVisit }) => 
         await drafts.save(CART_KEY, cart);
     };
 
+    /** Adds `lines` to the cart, or changes the quantities of their items. */
     const setLines = async lines =>
         updateCart({ lines: lines.reduce(upsertLine, getCart().lines) });
-
-    /**
-     * Adds `quantities` ([{itemId, qty}]) at today's prices, except items that are no longer sold.
-     * Resolves with the number of items added.
-     */
-    const addItems = async quantities => {
-        const itemsById = indexById(records.getAll("items"));
-        const lines = quantities
-            .filter(({ itemId }) => itemsById.get(itemId)?.active)
-            .map(({ itemId, qty }) => createLine(itemsById.get(itemId), qty));
-        await setLines(lines);
-        return lines.length;
-    };
 
     const clearCart = () => drafts.remove(CART_KEY);
 
@@ -114,7 +101,7 @@ export const createOrders = ({ records, drafts, uploadQueue, getOpenVisit }) => 
         setItemQuantity: (item, qty) => setLines([createLine(item, qty)]),
         setLineQuantity: (line, qty) => setLines([{ ...line, qty }]),
         setRemarks: remarks => updateCart({ remarks }),
-        addItems,
+        setLines,
         clearCart,
         placeOrder,
         cancelOrder,

@@ -4,7 +4,7 @@ import { POSITION_TIMEOUT_MS, SECOND_MS } from "../../Config/constants";
 const MAX_FRESH_AGE_MS = 20 * SECOND_MS;
 const MAX_GOOD_ACCURACY_M = 100;
 
-const isFresh = position =>
+export const isFresh = position =>
     position !== null && Math.abs(Date.now() - position.timestamp) <= MAX_FRESH_AGE_MS;
 
 const isGood = position => isFresh(position) && position.accuracyM <= MAX_GOOD_ACCURACY_M;
@@ -25,8 +25,7 @@ export const createPositionSource = location => {
 
     const publishError = () => listeners.forEach(listener => listener.onError?.());
 
-    /** A watcher that started while location was off never delivers, so it needs a restart. */
-    const restartWatcher = () => {
+    const updateWatcher = () => {
         stopWatching?.();
         stopWatching =
             listeners.size > 0 ? location.watchPosition(publishPosition, publishError) : null;
@@ -36,11 +35,11 @@ export const createPositionSource = location => {
     const subscribe = listener => {
         listeners.add(listener);
         if (listeners.size === 1) {
-            restartWatcher();
+            updateWatcher();
         }
         return () => {
             if (listeners.delete(listener) && listeners.size === 0) {
-                restartWatcher();
+                updateWatcher();
                 store.setState({ position: null });
             }
         };
@@ -65,5 +64,5 @@ export const createPositionSource = location => {
         return isFresh(position) ? position : null;
     };
 
-    return { store, subscribe, restartWatcher, findPosition };
+    return { store, subscribe, findPosition };
 };

@@ -102,16 +102,25 @@ export const createTracker = ({
         if (isLocationOff !== store.getState().isLocationOff) {
             await reportLocationStatus(session, isLocationOff);
         }
+        // A watcher that exists while location is off never delivers again, so it is replaced.
         await (isLocationOff ? stopWatching() : startWatching());
     };
 
     /** Starts or stops tracking to match the duty session, the permission and the GPS switch. */
     const updateTracking = () => runTask(applyDutyState);
 
+    /** Replaces the position watcher, and records its first position. */
+    const restartTracking = () =>
+        runTask(() => {
+            stopWatching();
+            store.setState({ lastPing: null });
+            return applyDutyState();
+        });
+
     const stop = () => {
         isStopped = true;
         return updateTracking();
     };
 
-    return { store, updateTracking, stop };
+    return { store, updateTracking, restartTracking, stop };
 };

@@ -11,6 +11,7 @@ const getIds = entries => entries.map(({ id }) => id);
  */
 export const openPingQueue = async ({ storage, api, getWriteEntry }) => {
     const entryStore = await openEntryStore(storage);
+    let lastUploadTime = null;
 
     /** A batch holds one session's pings, because the server refuses a batch as a whole. */
     const selectBatch = dueEntries => {
@@ -22,6 +23,7 @@ export const openPingQueue = async ({ storage, api, getWriteEntry }) => {
 
     const sendBatch = async batch => {
         await api.post("/pings", { pings: batch.map(({ ping }) => ping) });
+        lastUploadTime = Date.now();
         await entryStore.removeEntries(getIds(batch));
     };
 
@@ -39,6 +41,7 @@ export const openPingQueue = async ({ storage, api, getWriteEntry }) => {
         ...runner,
         store: entryStore.store,
         getEntries: entryStore.getEntries,
+        getLastUploadTime: () => lastUploadTime,
         enqueue,
         retryFailedPings: () => runner.retryEntries(getFailedIds()),
         discardFailedPings: () => entryStore.removeEntries(getFailedIds()),
