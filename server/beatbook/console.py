@@ -8,7 +8,7 @@ import typer
 from sqlalchemy.exc import OperationalError
 
 from beatbook.migrations.runner import check_schema
-from beatbook.settings import StartupError
+from beatbook.settings import StartupError, get_settings
 
 
 def exit_with_error(message: str) -> NoReturn:
@@ -29,4 +29,5 @@ def report_startup_errors() -> Iterator[None]:
 def require_database() -> None:
     """Exits unless the settings are valid and the database is reachable and migrated."""
     with report_startup_errors():
+        get_settings()
         check_schema()

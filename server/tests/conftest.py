@@ -1,5 +1,6 @@
 """Each pytest process has a database of its own, built by Alembic and emptied after every test."""
 
+import datetime as dt
 import os
 from uuid import uuid4
 
@@ -79,6 +80,14 @@ def override_settings(database_url, monkeypatch):
 
     yield override
     get_settings.cache_clear()
+
+
+@pytest.fixture
+def noon(override_settings):
+    """The current time, with a company zone in which it is between 12:00 and 13:00."""
+    now = dt.datetime.now(dt.UTC)
+    override_settings(COMPANY_TIME_ZONE=f"Etc/GMT{now.hour - 12:+d}")
+    return now
 
 
 @pytest.fixture
