@@ -1,6 +1,6 @@
 import { z } from "zod";
+import { requireText } from "../formRules";
 import { hasCoordinates } from "../geo";
-import { requireChoice, requireText } from "./fields";
 
 // Both numbers need a decimal point, so that "12,97" is never read as 12 and 97.
 const PIN_PATTERN = /^\s*(-?\d+\.\d+)[\s,]+(-?\d+\.\d+)\s*$/;
@@ -18,7 +18,7 @@ export const CUSTOMER_SCHEMA = z.object({
     name: requireText("Enter the customer's name."),
     code: requireText("Enter a customer code."),
     type: z.string(),
-    territoryId: requireChoice("Choose a territory."),
+    territoryId: requireText("Choose a territory."),
     phone: z.string().trim(),
     address: z.string().trim(),
     pin: z

@@ -1,5 +1,3 @@
-import { z } from "zod";
-
 // The server's limits, so that an imported record stays editable.
 export const MAX_CODE_LENGTH = 50;
 export const MAX_RECORD_NAME_LENGTH = 200;
@@ -7,11 +5,6 @@ export const MAX_EMAIL_LENGTH = 254;
 export const MAX_PHONE_LENGTH = 50;
 export const MAX_ADDRESS_LENGTH = 500;
 export const MAX_UNIT_LENGTH = 50;
-
-export const requireText = message => z.string().trim().min(1, message);
-
-/** The value of a picker, which is null until something is chosen. */
-export const requireChoice = message => z.string(message);
 
 /** Returns the fields of `values` that differ from `initialValues`. */
 export const pickChangedFields = (values, initialValues) =>

@@ -1,15 +1,12 @@
 import { z } from "zod";
-import { requireChoice, requireText } from "./fields";
+import { PRICE_TEXT, requireText } from "../formRules";
 
 export const ITEM_SCHEMA = z.object({
     name: requireText("Enter the item's name."),
     code: requireText("Enter an item code."),
-    subCategoryId: requireChoice("Choose a sub-category."),
+    subCategoryId: requireText("Choose a sub-category."),
     unit: requireText("Enter a unit."),
-    price: z
-        .string()
-        .trim()
-        .regex(/^\d{1,7}(\.\d{1,2})?$/, "Enter a price like 120.50, without commas."),
+    price: PRICE_TEXT,
     active: z.boolean(),
 });
 

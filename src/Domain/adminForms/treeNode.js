@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { requireText } from "./fields";
+import { requireText } from "../formRules";
 
 /** The rules of a territory or a category, which must differ in name from its siblings. */
 export const createNodeSchema = (nodes, editedNode) => {

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { requireChoice, requireText } from "./fields";
+import { requireText } from "../formRules";
 
 const SUCCESSOR_MESSAGE = "Choose who takes over the team.";
 
@@ -26,7 +26,7 @@ export const createUserSchema = teamSize =>
         });
 
 export const createDisablingSchema = teamSize =>
-    z.object({ successorId: teamSize > 0 ? requireChoice(SUCCESSOR_MESSAGE) : z.null() });
+    z.object({ successorId: teamSize > 0 ? requireText(SUCCESSOR_MESSAGE) : z.null() });
 
 export const toUserValues = user => ({
     name: user?.name ?? "",

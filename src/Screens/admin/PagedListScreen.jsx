@@ -7,6 +7,7 @@ import ListRow from "../../Components/ListRow";
 import LoadState from "../../Components/LoadState";
 import SectionTitle from "../../Components/SectionTitle";
 import { formatCount } from "../../Config/formatters";
+import PageFooter from "../records/PageFooter";
 import AdminListEmptyState from "./AdminListEmptyState";
 import AdminListFrame from "./AdminListFrame";
 import useDebouncedValue from "./useDebouncedValue";
@@ -63,9 +64,6 @@ const PagedListScreen = ({ resource, filters, getRowProps }) => {
     ) : (
         <LoadState error={query.error} onRetry={() => query.refetch()} />
     );
-    const nextPageState = query.hasNextPage && (
-        <LoadState error={query.isFetchNextPageError && query.error} onRetry={query.loadMore} />
-    );
 
     return (
         <AdminListFrame {...{ resource, search, query }} onSearchChange={setSearch}>
@@ -76,7 +74,7 @@ const PagedListScreen = ({ resource, filters, getRowProps }) => {
                 renderItem={renderRow}
                 header={header}
                 empty={empty}
-                footer={nextPageState}
+                footer={query.hasNextPage && <PageFooter query={query} />}
                 onRefresh={() => query.refetch()}
                 onEndReached={query.loadMore}
             />
