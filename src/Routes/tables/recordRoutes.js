@@ -14,6 +14,7 @@ import PriceListScreen from "../../Screens/priceLists/PriceListScreen";
 import PromotionDetailScreen from "../../Screens/promotions/PromotionDetailScreen";
 import PromotionFormScreen from "../../Screens/promotions/PromotionFormScreen";
 import PromotionListScreen from "../../Screens/promotions/PromotionListScreen";
+import TeamRecordsScreen from "../../Screens/teamRecords/TeamRecordsScreen";
 
 export const RECORD_ROUTES = [
     { name: "FeedbackList", component: FeedbackListScreen },
@@ -31,4 +32,5 @@ export const RECORD_ROUTES = [
     { name: "PriceList", component: PriceListScreen },
     { name: "AdminPriceLists", component: AdminPriceListsScreen, roles: ADMIN_ROLES },
     { name: "AdminPriceListForm", component: AdminPriceListFormScreen, roles: ADMIN_ROLES },
+    { name: "TeamRecords", component: TeamRecordsScreen, roles: SUPERVISOR_ROLES },
 ];
