@@ -12,17 +12,21 @@ export const DISCARD_PROMPT = {
 
 /**
  * Asks before the screen is removed while `isDirty`. Returns `disableGuard`, to be called after a
- * successful submit and before navigating.
+ * successful submit and before navigating. `onDiscard` is awaited after the user confirms.
  */
-const useUnsavedChangesGuard = isDirty => {
+const useUnsavedChangesGuard = (isDirty, { onDiscard } = {}) => {
     const navigation = useNavigation();
     const { confirmAction } = useOverlay();
     const isDisabledRef = useRef(false);
 
     usePreventRemove(isDirty, async ({ data }) => {
-        if (isDisabledRef.current || (await confirmAction(DISCARD_PROMPT))) {
-            navigation.dispatch(data.action);
+        if (!isDisabledRef.current) {
+            if (!(await confirmAction(DISCARD_PROMPT))) {
+                return;
+            }
+            await onDiscard?.();
         }
+        navigation.dispatch(data.action);
     });
 
     return useCallback(() => {
