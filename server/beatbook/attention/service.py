@@ -1,3 +1,5 @@
+from typing import Any
+
 from sqlalchemy import DateTime, Subquery, case, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Bundle, Session, aliased
@@ -56,9 +58,8 @@ def build_item_subquery(caller: Caller) -> Subquery:
 
 def list_items(session: Session, caller: Caller, query: AttentionQuery) -> Page[AttentionItem]:
     items = build_item_subquery(caller)
-    statement = select(Bundle("item", *items.c)).where(
-        items.c.reviewed_at.is_not(None) == query.is_reviewed
-    )
+    item: Bundle[Any] = Bundle("item", *items.c)
+    statement = select(item).where(items.c.reviewed_at.is_not(None) == query.is_reviewed)
     sort_time = func.coalesce(items.c.occurred_at, items.c.date, type_=DateTime(timezone=True))
     sort_key = [items.c.date, sort_time, items.c.record_id, items.c.kind]
     return get_page(session, statement, sort_key, query, AttentionItem)

@@ -1,0 +1,95 @@
+import { isSessionOpen } from "./duty";
+import { isCounted } from "./records";
+
+const sortByTime = (records, field) =>
+    [...records].sort((first, second) => Date.parse(first[field]) - Date.parse(second[field]));
+
+/** Adds the phone's records that the server lacks, and applies the changes still to upload. */
+const overlayRecords = (serverRecords = [], localRecords) => {
+    const recordsById = new Map(serverRecords.map(record => [record.id, record]));
+    for (const record of localRecords) {
+        if (record.uploadStatus || !recordsById.has(record.id)) {
+            recordsById.set(record.id, { ...recordsById.get(record.id), ...record });
+        }
+    }
+    return [...recordsById.values()];
+};
+
+/**
+ * Returns the user's own attendance on `date`: `serverDay`, which may be undefined, completed with
+ * the phone's collections in `local`.
+ */
+export const mergeOwnDay = (serverDay, { leaveRequests, report, ...local }, date) => {
+    const mergeCollection = name =>
+        overlayRecords(
+            serverDay?.[name],
+            local[name].filter(record => record.date === date && isCounted(record)),
+        );
+    const isApprovedForDate = ({ status, from, to }) =>
+        status === "APPROVED" && from <= date && date <= to;
+    return {
+        date,
+        route: [],
+        gaps: [],
+        distanceKm: null,
+        ...serverDay,
+        ...Object.fromEntries(Object.keys(local).map(name => [name, mergeCollection(name)])),
+        report: serverDay?.report ?? report,
+        leave: serverDay?.leave ?? leaveRequests.find(isApprovedForDate) ?? null,
+    };
+};
+
+/** Returns the day's visits in time order, each with its `number` and its `orders`. */
+export const numberVisits = ({ visits, orders }) =>
+    sortByTime(visits, "checkInAt").map((visit, index) => ({
+        ...visit,
+        number: index + 1,
+        orders: orders.filter(order => order.visitId === visit.id),
+    }));
+
+/** Returns `{startAt, endAt}` over all `sessions`; `endAt` is null until the last one has ended. */
+export const getDutyInterval = sessions => {
+    const sortedSessions = sortByTime(sessions, "startAt");
+    return { startAt: sortedSessions[0].startAt, endAt: sortedSessions.at(-1).endAt ?? null };
+};
+
+const getEndType = (session, isLastSession, now) => {
+    if (isSessionOpen(session, now)) {
+        return "ON_DUTY";
+    }
+    if (!session.endAt || session.flags?.includes("AUTO_CLOSED")) {
+        return "AUTO_CLOSED";
+    }
+    return isLastSession ? "DAY_ENDED" : "DUTY_PAUSED";
+};
+
+/** Returns the day's events in time order, as `{key, type, at, session?, visit?, gap?}`. */
+export const buildTimeline = (day, now) => {
+    const sessions = sortByTime(day.sessions, "startAt");
+    const events = [
+        ...sessions.map((session, index) => ({
+            key: `start-${session.id}`,
+            type: index === 0 ? "DAY_STARTED" : "DUTY_RESUMED",
+            at: session.startAt,
+            session,
+        })),
+        ...numberVisits(day).map(visit => ({
+            key: visit.id,
+            type: "VISIT",
+            at: visit.checkInAt,
+            visit,
+        })),
+        ...day.gaps.map(gap => ({ key: `gap-${gap.startAt}`, type: "GAP", at: gap.startAt, gap })),
+    ];
+    const endEvents = sessions.map((session, index) => ({
+        key: `end-${session.id}`,
+        type: getEndType(session, index === sessions.length - 1, now),
+        at: session.endAt,
+        session,
+    }));
+    // The sort is stable, so a session's end precedes a start at the same instant.
+    return [
+        ...sortByTime([...endEvents.filter(({ at }) => at), ...events], "at"),
+        ...endEvents.filter(({ at }) => !at),
+    ];
+};

@@ -1,0 +1,58 @@
+import { StyleSheet, View } from "react-native";
+import Card from "../../Components/Card";
+import StatRow from "../../Components/StatRow";
+import {
+    formatDuration,
+    formatKilometres,
+    formatNumber,
+    formatTime,
+} from "../../Config/formatters";
+import { spacing } from "../../Config/theme";
+import { getDutyInterval } from "../../Domain/attendance";
+import { computeDutyDurationMs } from "../../Domain/duty";
+import { usePlatform } from "../../Stores/PlatformContext";
+import { buildVisitMarkers } from "./visitMarkers";
+
+const describeInterval = ({ startAt, endAt }) =>
+    endAt ? `${formatTime(startAt)} – ${formatTime(endAt)}` : `Since ${formatTime(startAt)}`;
+
+/** The route, hours, distance and visit count of a day that has at least one duty session. */
+const DaySummaryCard = ({ day, now }) => {
+    const { MapView } = usePlatform();
+    const markers = buildVisitMarkers(day);
+    const stats = [
+        {
+            label: describeInterval(getDutyInterval(day.sessions)),
+            value: formatDuration(computeDutyDurationMs(day.sessions, now)),
+        },
+        {
+            label: "Travelled",
+            value: day.distanceKm === null ? "–" : formatKilometres(day.distanceKm),
+        },
+        { label: "Visits", value: formatNumber(day.visits.length) },
+    ];
+
+    return (
+        <Card variant="flush">
+            {MapView && markers.length + day.route.length > 0 && (
+                <MapView
+                    markers={markers}
+                    route={day.route}
+                    fitKey={`${day.date}/${markers.length}/${day.route.length}`}
+                    isInteractive={false}
+                    style={styles.map}
+                />
+            )}
+            <View style={styles.stats}>
+                <StatRow stats={stats} />
+            </View>
+        </Card>
+    );
+};
+
+const styles = StyleSheet.create({
+    map: { height: 200 },
+    stats: { padding: spacing.lg },
+});
+
+export default DaySummaryCard;

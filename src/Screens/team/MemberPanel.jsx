@@ -1,0 +1,88 @@
+import { useNavigation } from "@react-navigation/native";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Avatar from "../../Components/Avatar";
+import Button from "../../Components/Button";
+import ButtonRow from "../../Components/ButtonRow";
+import Divider from "../../Components/Divider";
+import IconButton from "../../Components/IconButton";
+import ListRow from "../../Components/ListRow";
+import QueryState from "../../Components/QueryState";
+import SectionTitle from "../../Components/SectionTitle";
+import StatRow from "../../Components/StatRow";
+import StatusChip from "../../Components/StatusChip";
+import { formatCoordinates, formatKilometres, joinDetails } from "../../Config/formatters";
+import { spacing } from "../../Config/theme";
+import DayTimeline from "../attendance/DayTimeline";
+import { renderOrderRows } from "../attendance/DayRecords";
+import { buildDayStats, describeLastUpdate, getAvatarTone, getStatusChip } from "./memberStatus";
+
+const MemberDay = ({ day, now }) => (
+    <>
+        {day.orders.length > 0 && (
+            <View>
+                <SectionTitle title="Orders" />
+                {renderOrderRows(day.orders)}
+            </View>
+        )}
+        {day.sessions.length > 0 && (
+            <View>
+                <SectionTitle title="Route" trailing={formatKilometres(day.distanceKm)} />
+                <DayTimeline day={day} now={now} />
+            </View>
+        )}
+    </>
+);
+
+/** Today's figures, orders and visits of the member who is selected on the map. */
+const MemberPanel = ({ member, dayQuery, now, hasCoordinates, onClose }) => {
+    const navigation = useNavigation();
+    const insets = useSafeAreaInsets();
+    const openScreen = name => navigation.navigate(name, { userId: member.userId });
+
+    return (
+        <ScrollView
+            tabIndex={0}
+            contentContainerStyle={[styles.content, { paddingBottom: spacing.lg + insets.bottom }]}
+        >
+            <ListRow
+                leading={<Avatar name={member.name} tone={getAvatarTone(member, now)} />}
+                title={member.name}
+                subtitle={joinDetails(
+                    member.customerName && `At ${member.customerName}`,
+                    describeLastUpdate(member, now),
+                    member.battery !== null && `Battery ${member.battery}%`,
+                    hasCoordinates && member.position && formatCoordinates(member.position),
+                )}
+                trailing={<StatusChip {...getStatusChip(member, now)} />}
+                action={<IconButton icon="x" label="Show everyone" onPress={onClose} />}
+                style={styles.header}
+            />
+            <StatRow stats={buildDayStats(member)} />
+            <ButtonRow>
+                <Button
+                    isCompact
+                    variant="tint"
+                    label="Full day"
+                    onPress={() => openScreen("Attendance")}
+                />
+                <Button
+                    isCompact
+                    variant="tint"
+                    label="Performance"
+                    onPress={() => openScreen("Performance")}
+                />
+            </ButtonRow>
+            <Divider />
+            <QueryState query={dayQuery}>{day => <MemberDay day={day} now={now} />}</QueryState>
+        </ScrollView>
+    );
+};
+
+const styles = StyleSheet.create({
+    content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+    // Cancels the row's own padding, and aligns the close icon with the content's edge.
+    header: { marginVertical: -spacing.md, paddingTop: spacing.xxs, marginRight: -spacing.md },
+});
+
+export default MemberPanel;
