@@ -1,34 +1,44 @@
 const { tmpdir } = require("node:os");
 const path = require("node:path");
-const {
-    HOST,
-    ROOT_DIRECTORY,
-    findFreePort,
-    runCommand,
-    startHttpProcess,
-} = require("../../support/processes");
+const { setTimeout: sleep } = require("node:timers/promises");
+const { ROOT_DIRECTORY, runCommand } = require("../../support/processes");
 const { startServer } = require("../../support/server");
+const { startStaticServer } = require("./staticServer");
 
 const VITE_PATH = path.join(ROOT_DIRECTORY, "node_modules/.bin/vite");
 const BUILD_DIRECTORY = path.join(tmpdir(), `beatbook-preview-${process.env.TEST_RUN_ID}`);
-const VITE_OPTIONS = ["--config", "dev/preview/vite.config.mjs", "--outDir", BUILD_DIRECTORY];
-
 // Unminified, so that the stack of a page error names the app's functions.
-const buildPreview = () =>
-    runCommand(VITE_PATH, ["build", ...VITE_OPTIONS, "--emptyOutDir", "--minify", "false"]);
+const BUILD_OPTIONS = ["--outDir", BUILD_DIRECTORY, "--emptyOutDir", "--minify", "false"];
+const BUILD_LOCK_TIMEOUT_MS = 180_000;
+const BUILD_RETRY_DELAY_MS = 2000;
 
-/** Calls `provideServer` with a new server whose `previewUrl` serves the built preview, then stops both. */
+/** Vite allows one build of a project at a time, so this waits for the build of another run. */
+const buildPreview = async (deadlineMs = Date.now() + BUILD_LOCK_TIMEOUT_MS) => {
+    try {
+        await runCommand(VITE_PATH, [
+            "build",
+            "-c",
+            "dev/preview/vite.config.mjs",
+            ...BUILD_OPTIONS,
+        ]);
+    } catch (error) {
+        if (!error.message.includes("Found another Vite build") || Date.now() > deadlineMs) {
+            throw error;
+        }
+        await sleep(BUILD_RETRY_DELAY_MS);
+        await buildPreview(deadlineMs);
+    }
+};
+
+/** Calls `provideServer` with a new server whose `previewUrl` serves the build, then stops both. */
 const runServerWithPreview = async (serverOptions, provideServer) => {
     const server = await startServer(serverOptions);
     try {
-        const port = await findFreePort();
-        const previewUrl = `http://${HOST}:${port}`;
-        const preview = await startHttpProcess(
-            VITE_PATH,
-            ["preview", ...VITE_OPTIONS, "--host", HOST, "--port", String(port), "--strictPort"],
-            { env: { API_URL: server.apiUrl }, readyUrl: previewUrl },
-        );
-        await provideServer({ ...server, previewUrl }).finally(preview.stop);
+        const preview = await startStaticServer({
+            directory: BUILD_DIRECTORY,
+            apiUrl: server.apiUrl,
+        });
+        await provideServer({ ...server, previewUrl: preview.url }).finally(preview.stop);
     } finally {
         await server.stop();
     }
