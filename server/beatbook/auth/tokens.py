@@ -1,5 +1,5 @@
 import datetime as dt
-from functools import cache
+from functools import cache, lru_cache
 from typing import NamedTuple
 from uuid import UUID
 
@@ -14,6 +14,7 @@ from beatbook.users.models import User
 ALGORITHM = "HS256"
 ACCESS_AUDIENCE = "access"
 REFRESH_AUDIENCE = "refresh"
+VERIFIED_TOKEN_CACHE_SIZE = 16_384
 
 
 class TokenClaims(NamedTuple):
@@ -68,11 +69,20 @@ def create_refresh_token(login: Login) -> str:
     return _encode_token(login, REFRESH_AUDIENCE, login.expires_at)
 
 
-def decode_access_token(token: str) -> TokenClaims:
+@lru_cache(maxsize=VERIFIED_TOKEN_CACHE_SIZE)
+def _verify_access_token(token: str) -> TokenClaims:
+    """Cached, because verifying a token costs about as much as storing a ping."""
     try:
         return _decode_token(token, ACCESS_AUDIENCE)
     except (jwt.InvalidTokenError, ValueError):
         raise InvalidAccessTokenError from None
+
+
+def decode_access_token(token: str) -> TokenClaims:
+    claims = _verify_access_token(token)
+    if claims.expires_at <= get_current_time():
+        raise InvalidAccessTokenError
+    return claims
 
 
 def decode_refresh_token(token: str) -> TokenClaims:
