@@ -1,13 +1,13 @@
 import { z } from "zod";
 import { getToday } from "./dates";
+import { PRICE_TEXT, requireText } from "./formRules";
 
 export const MAX_PHOTO_COUNT = 3;
 export const MAX_RATING = 5;
 const MAX_PARTICIPANT_COUNT = 50;
 
 const optionalText = z.string().trim();
-const requireText = message => z.string(message).trim().min(1, message);
-const convertEmptyToNull = text => text || null;
+const nullableText = optionalText.transform(text => text || null);
 
 const activityDate = z
     .string()
@@ -29,11 +29,8 @@ export const competitorRecordSchema = z.object({
     customerId: z.string().nullable(),
     brand: requireText("Enter the competitor's brand."),
     product: requireText("Enter the product."),
-    price: optionalText
-        // The decimal keypad of some regions has a comma in place of the point.
-        .regex(/^(\d{1,7}([.,]\d{1,2})?)?$/, "Enter a price such as 120 or 120.50.")
-        .transform(price => convertEmptyToNull(price.replace(",", "."))),
-    scheme: optionalText.transform(convertEmptyToNull),
+    price: nullableText.pipe(PRICE_TEXT.nullable()),
+    scheme: nullableText,
     notes: optionalText,
     photoUrls: requiredPhotoUrls,
 });

@@ -1,9 +1,10 @@
 import { z } from "zod";
+import { requireText } from "./formRules";
 
 export const MAX_VERSION_LENGTH = 50;
 
 export const priceListSchema = z.object({
-    version: z.string().trim().min(1, "Name this version."),
+    version: requireText("Name this version."),
     effectiveFrom: z.string(),
     document: z.object({ mediaId: z.string(), uri: z.string() }, "Choose the PDF."),
 });

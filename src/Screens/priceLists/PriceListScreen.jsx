@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import Banner from "../../Components/Banner";
 import Button from "../../Components/Button";
 import CacheState from "../../Components/CacheState";
@@ -14,9 +14,9 @@ import useErrorToast from "../../Components/useErrorToast";
 import { formatCount, formatDate, formatMoney, joinDetails } from "../../Config/formatters";
 import { parseMoney } from "../../Domain/money";
 import { findNextPriceList, findPriceListInForce } from "../../Domain/priceLists";
-import { createSearchIndex, searchRecords } from "../../Domain/search";
 import { sharePriceList } from "../../Services/records/priceListFiles";
 import { useAccount } from "../../Stores/ServicesContext";
+import { useItemSearch } from "../../Stores/useItemSearch";
 import { useToday } from "../../Stores/useNow";
 import { useRecords } from "../../Stores/useRecords";
 
@@ -60,17 +60,8 @@ const PriceListScreen = () => {
     const withErrorToast = useErrorToast(SHARE_ERROR_MESSAGES);
     const today = useToday();
     const priceLists = useRecords("priceLists");
-    const items = useRecords("items");
     const [searchText, setSearchText] = useState("");
-    const index = useMemo(
-        () =>
-            createSearchIndex(
-                items.filter(item => item.active),
-                item => `${item.name} ${item.code}`,
-            ),
-        [items],
-    );
-    const matches = useMemo(() => searchRecords(index, searchText), [index, searchText]);
+    const matches = useItemSearch(searchText);
     const priceList = findPriceListInForce(priceLists, today);
 
     const listHeader = (
