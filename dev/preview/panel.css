@@ -66,6 +66,9 @@
     width: 156px;
     font-family: Poppins-Regular;
 }
+.panel ::file-selector-button {
+    width: 100%;
+}
 .panel input[type="checkbox"] {
     width: 18px;
     height: 18px;
@@ -97,6 +100,7 @@
     .panel {
         inset: -8px auto -8px calc(100% + 32px);
         width: 340px;
+        background: none;
         padding: 0;
     }
 }

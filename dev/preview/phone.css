@@ -5,6 +5,7 @@
     --inset-top: 44px;
     --inset-bottom: 18px;
     --corner-radius: 0px;
+    --frame-margin: 0px;
     height: 100%;
     overflow: hidden;
     background: #d9dfe8;
@@ -38,9 +39,11 @@ body > div:empty {
     pointer-events: none;
 }
 
-/* react-native-safe-area-context reads the insets from the padding of a hidden probe element. */
+/* react-native-safe-area-context reads the insets from the padding of a hidden probe element,
+   and subtracts the distance between the app and the window edge. */
 body > div[style*="safe-area-inset"] {
-    padding: var(--inset-top) 0 var(--inset-bottom) !important;
+    padding: calc(var(--inset-top) + var(--frame-margin)) 0
+        calc(var(--inset-bottom) + var(--frame-margin)) !important;
 }
 
 /* A FlashList with no size mounts every row, so a covered screen keeps its layout. */
@@ -60,12 +63,13 @@ body > div :is(input, textarea) {
 @media (min-width: 800px) {
     :root {
         --corner-radius: 32px;
+        --frame-margin: max(16px, (100vh - 844px) / 2);
         display: grid;
         place-items: center;
     }
     body {
         width: 390px;
-        height: min(844px, 100vh - 32px);
+        height: calc(100vh - 2 * var(--frame-margin));
         margin-right: 372px;
         border-radius: var(--corner-radius);
         box-shadow:
