@@ -1,7 +1,5 @@
 const { expect } = require("@playwright/test");
-
-const pressButton = (page, name) =>
-    page.getByRole("button", { name, exact: typeof name === "string" }).click();
+const { pressButton } = require("./fieldSteps");
 
 /** Types each value of `values` into the text box that its key names. */
 const fillFields = async (page, values) => {
@@ -32,4 +30,4 @@ const readIssuedPassword = async page => {
     return password;
 };
 
-module.exports = { chooseOption, fillFields, pressButton, readIssuedPassword, saveForm };
+module.exports = { chooseOption, fillFields, readIssuedPassword, saveForm };
