@@ -1,0 +1,126 @@
+"""The statements behind the exports. A column's label is its header in the file."""
+
+import datetime as dt
+from typing import Any
+
+from sqlalchemy import Integer, Select, case, func, or_, select
+from sqlalchemy.orm import aliased
+
+from beatbook.access import build_user_scope
+from beatbook.auth.dependencies import Caller
+from beatbook.catalogue.models import Category, Item
+from beatbook.company_time import ONE_DAY, combine_company_time
+from beatbook.customers.models import Customer, Territory
+from beatbook.orders.models import Order, OrderLine, OrderStatus
+from beatbook.performance.activity import IS_ORDER_PLACED
+from beatbook.users.models import User
+from beatbook.visits.models import Visit
+
+RowSelect = Select[*tuple[Any, ...]]
+
+EMPLOYEE_COLUMNS = (User.employee_code, User.name.label("employee_name"))
+CUSTOMER_COLUMNS = (Customer.code.label("customer_code"), Customer.name.label("customer_name"))
+
+
+def select_customer_rows() -> RowSelect:
+    return (
+        select(
+            Customer.code,
+            Customer.name,
+            func.initcap(Customer.type).label("type"),
+            Territory.name.label("territory"),
+            Customer.phone,
+            Customer.address,
+            Customer.lat,
+            Customer.lng,
+        )
+        .join_from(Customer, Territory)
+        .order_by(Customer.code)
+    )
+
+
+def select_item_rows() -> RowSelect:
+    parent = aliased(Category)
+    return (
+        select(
+            Item.code,
+            Item.name,
+            parent.name.label("category"),
+            Category.name.label("sub_category"),
+            Item.unit,
+            Item.price,
+        )
+        .join_from(Item, Category)
+        .join(parent, parent.id == Category.parent_id)
+        .order_by(Item.code)
+    )
+
+
+def select_order_rows(caller: Caller, start_date: dt.date, end_date: dt.date) -> RowSelect:
+    """Selects the lines of the orders that arrived, or whose cancellation arrived, in the range.
+
+    The status is the one at the end of `end_date`, so a later cancellation does not change the
+    export of an earlier range. `Order.flags` is left out because a late check-out can change it.
+    """
+    start_at = combine_company_time(start_date)
+    end_at = combine_company_time(end_date + ONE_DAY)
+    is_cancelled = Order.cancellation_received_at < end_at
+    status = case((is_cancelled, OrderStatus.CANCELLED.value), else_=OrderStatus.PLACED.value)
+    return (
+        select(
+            Order.number.label("order_number"),
+            status.label("status"),
+            Order.received_at,
+            Order.placed_at,
+            *EMPLOYEE_COLUMNS,
+            *CUSTOMER_COLUMNS,
+            OrderLine.item_code,
+            OrderLine.item_name,
+            OrderLine.unit,
+            OrderLine.qty,
+            OrderLine.unit_price,
+            OrderLine.line_total,
+            Order.remarks,
+            case((is_cancelled, Order.cancelled_at)).label("cancelled_at"),
+            case((is_cancelled, Order.cancel_reason)).label("cancel_reason"),
+        )
+        .join_from(Order, OrderLine)
+        .join(User, User.id == Order.user_id)
+        .join(Customer, Customer.id == Order.customer_id)
+        .where(
+            build_user_scope(caller, Order.user_id),
+            or_(
+                (Order.received_at >= start_at) & (Order.received_at < end_at),
+                (Order.cancellation_received_at >= start_at) & is_cancelled,
+            ),
+        )
+        .order_by(Order.number, OrderLine.seq)
+    )
+
+
+def select_visit_rows(caller: Caller, start_date: dt.date, end_date: dt.date) -> RowSelect:
+    order_value = select(func.sum(Order.total)).where(Order.visit_id == Visit.id, IS_ORDER_PLACED)
+    duration_seconds = func.extract("epoch", Visit.check_out_at - Visit.check_in_at)
+    return (
+        select(
+            Visit.date,
+            *EMPLOYEE_COLUMNS,
+            *CUSTOMER_COLUMNS,
+            Visit.check_in_at,
+            Visit.check_out_at,
+            func.floor(duration_seconds / 60).cast(Integer).label("duration_minutes"),
+            Visit.outcome,
+            Visit.outcome_reason,
+            order_value.scalar_subquery().label("order_value"),
+            Visit.discussion,
+            Visit.check_in_lat.label("lat"),
+            Visit.check_in_lng.label("lng"),
+            Visit.distance_from_customer_m.cast(Integer).label("distance_from_customer_m"),
+            Visit.off_site_reason,
+            func.array_to_string(Visit.flags, " ").label("flags"),
+        )
+        .join_from(Visit, User, User.id == Visit.user_id)
+        .join(Customer, Customer.id == Visit.customer_id)
+        .where(build_user_scope(caller, Visit.user_id), Visit.date.between(start_date, end_date))
+        .order_by(Visit.date, User.employee_code, Visit.check_in_at, Visit.id)
+    )
