@@ -9,8 +9,12 @@ import useUnsavedChangesGuard from "../useUnsavedChangesGuard";
 
 const Stack = createNativeStackNavigator();
 
+const onDiscard = jest.fn();
+
+beforeEach(() => onDiscard.mockClear());
+
 const FormScreen = ({ navigation, route }) => {
-    const disableGuard = useUnsavedChangesGuard(route.params.isDirty);
+    const disableGuard = useUnsavedChangesGuard(route.params.isDirty, { onDiscard });
     const saveForm = () => {
         disableGuard();
         navigation.goBack();
@@ -45,5 +49,6 @@ test.each([
         }
 
         expect(screen.queryByText("Form") !== null).toBe(isOpen);
+        expect(onDiscard).toHaveBeenCalledTimes(presses.includes("Discard") ? 1 : 0);
     },
 );
