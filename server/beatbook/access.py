@@ -31,6 +31,11 @@ AdminCaller = Annotated[Caller, Depends(require_admin)]
 SupervisorCaller = Annotated[Caller, Depends(require_supervisor)]
 
 
+def _build_membership(column: SQLColumnExpression[UUID], ids: Select[UUID]) -> ColumnElement[bool]:
+    # Unlike IN, = ANY(ARRAY(...)) is evaluated once and then drives an index on `column`.
+    return column == any_(func.array(ids.correlate(None).scalar_subquery()))
+
+
 def build_user_scope(caller: Caller, user_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
     """Returns the condition that the column `user_id` names a user whom `caller` may see."""
     if caller.role == Role.ADMIN:
@@ -38,8 +43,7 @@ def build_user_scope(caller: Caller, user_id: SQLColumnExpression[UUID]) -> Colu
     if caller.role == Role.SE:
         return user_id == caller.id
     user_ids = select(User.id).where(or_(User.id == caller.id, User.supervisor_id == caller.id))
-    # Unlike IN, = ANY(ARRAY(...)) is evaluated once and then drives an index on `user_id`.
-    return user_id == any_(func.array(user_ids.correlate(None).scalar_subquery()))
+    return _build_membership(user_id, user_ids)
 
 
 def select_visible_users(caller: Caller) -> Select[User]:
@@ -66,7 +70,8 @@ def build_territory_scope(
     """Returns the condition that the column `territory_id` is a territory that `caller` sees."""
     if caller.role == Role.ADMIN:
         return true()
-    return territory_id.in_(select_territory_ids(build_user_scope(caller, UserTerritory.user_id)))
+    territory_ids = select_territory_ids(build_user_scope(caller, UserTerritory.user_id))
+    return _build_membership(territory_id, territory_ids)
 
 
 def select_visible_customers(caller: Caller) -> Select[Customer]:

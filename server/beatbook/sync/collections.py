@@ -58,18 +58,17 @@ def _select_price_lists(today: dt.date) -> Select[PriceList]:
     return select(PriceList).where(~is_replaced).order_by(PriceList.effective_from)
 
 
-def _select_newest(model: type[PhotoRecord] | type[CoachingCall]) -> Select[Any]:
-    return (
-        select(model)
-        .order_by(model.date.desc(), model.created_at.desc(), model.id.desc())
-        .limit(RECENT_RECORD_COUNT)
-    )
+def _select_newest(
+    model: type[PhotoRecord] | type[CoachingCall], condition: ColumnElement[bool]
+) -> Select[Any]:
+    newest_first = (model.date.desc(), model.created_at.desc(), model.id.desc())
+    ids = select(model.id).where(condition).order_by(*newest_first).limit(RECENT_RECORD_COUNT)
+    return select(model).where(model.id.in_(ids.correlate(None))).order_by(*newest_first)
 
 
 def _select_coaching_calls(caller: Caller) -> Select[*tuple[Any, ...]]:
-    written = _select_newest(CoachingCall).where(CoachingCall.user_id == caller.id).subquery()
     call_ids = union(
-        select(written.c.id),
+        select(CoachingCall.id).filter_by(user_id=caller.id).correlate(None),
         select(CoachingParticipant.coaching_call_id).filter_by(user_id=caller.id),
     )
     # Selected only for the checksum, so that renaming a participant changes it.
@@ -79,10 +78,8 @@ def _select_coaching_calls(caller: Caller) -> Select[*tuple[Any, ...]]:
         .where(CoachingParticipant.coaching_call_id == CoachingCall.id)
         .order_by(User.id)
     )
-    return (
-        _select_newest(CoachingCall)
-        .add_columns(func.array(participant_names.scalar_subquery()).label("participant_names"))
-        .where(CoachingCall.id.in_(call_ids))
+    return _select_newest(CoachingCall, CoachingCall.id.in_(call_ids)).add_columns(
+        func.array(participant_names.scalar_subquery()).label("participant_names")
     )
 
 
@@ -112,10 +109,10 @@ def build_collection_statements(
         "leave_requests": select(LeaveRequest)
         .where(LeaveRequest.user_id == caller.id, LeaveRequest.end_date >= today - LEAVE_PERIOD)
         .order_by(LeaveRequest.start_date.desc()),
-        "feedback": _select_newest(Feedback).where(Feedback.user_id == caller.id),
-        "competitor_records": _select_newest(CompetitorRecord).where(
-            CompetitorRecord.user_id == caller.id
+        "feedback": _select_newest(Feedback, Feedback.user_id == caller.id),
+        "competitor_records": _select_newest(
+            CompetitorRecord, CompetitorRecord.user_id == caller.id
         ),
-        "promotions": _select_newest(Promotion).where(Promotion.user_id == caller.id),
+        "promotions": _select_newest(Promotion, Promotion.user_id == caller.id),
         "coaching_calls": _select_coaching_calls(caller),
     }

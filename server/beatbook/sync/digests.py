@@ -11,12 +11,15 @@ DIGEST_SIZE_BYTES = 6
 
 
 def hash_row(rows: Subquery) -> ColumnElement[int]:
-    return func.hashtextextended(cast(rows.table_valued(), Text), 0)
+    # A record's hash is linear in its columns. Without the second hash, two rows could swap
+    # values and leave the sum unchanged.
+    record_hash = func.hash_record_extended(rows.table_valued(), 0)
+    return func.hashtextextended(cast(record_hash, Text), 0)
 
 
 def select_checksum(statement: Select[*tuple[Any, ...]]) -> ColumnElement[int]:
-    """Returns an order-independent checksum of every column that `statement` selects."""
-    rows = statement.subquery()
+    """Returns a checksum of all rows and columns of `statement`, which must have no LIMIT."""
+    rows = statement.order_by(None).subquery()
     return select(func.sum(hash_row(rows))).select_from(rows).scalar_subquery()
 
 

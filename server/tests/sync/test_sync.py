@@ -29,6 +29,20 @@ def list_histories(changes):
     return [history for bucket in changes["histories"] for history in bucket["customers"]]
 
 
+def create_feedback(session, user, customer, date):
+    factories.save_record(
+        session,
+        Feedback(
+            user_id=user.id,
+            customer_id=customer.id,
+            date=date,
+            kind=FeedbackKind.COMPLAINT,
+            text="Torn pack",
+            created_at=get_current_time(),
+        ),
+    )
+
+
 @pytest.fixture
 def visit(session, executive, customer):
     duty_session = factories.create_duty_session(session, executive)
@@ -209,17 +223,7 @@ def test_executive_receives_the_coaching_call_that_names_them(
 def test_renaming_a_customer_resends_the_records_that_name_it(
     session, executive_client, executive, customer, visit
 ):
-    factories.save_record(
-        session,
-        Feedback(
-            user_id=executive.id,
-            customer_id=customer.id,
-            date=get_today(),
-            kind=FeedbackKind.COMPLAINT,
-            text="Torn pack",
-            created_at=get_current_time(),
-        ),
-    )
+    create_feedback(session, executive, customer, get_today())
     since = get_changes(executive_client)["since"]
     customer.name = "Renamed"
     session.commit()
@@ -255,3 +259,21 @@ def test_statement_count_does_not_grow_with_the_records(
         return len(executed_statements)
 
     assert count_statements(1) == count_statements(8)
+
+
+def test_feedback_holds_the_newest_50(session, executive_client, executive, customer):
+    for age in range(51):
+        create_feedback(session, executive, customer, date=get_today() - age * ONE_DAY)
+
+    dates = list_values(get_changes(executive_client)["feedback"], "date")
+
+    assert dates == [str(get_today() - age * ONE_DAY) for age in range(50)]
+
+
+def test_two_items_that_swap_prices_are_resent(session, executive_client):
+    first, second = (factories.create_item(session, price=Decimal(price)) for price in (10, 20))
+    since = get_changes(executive_client)["since"]
+    first.price, second.price = second.price, first.price
+    session.commit()
+
+    assert set(get_changes(executive_client, since)) == {"since", "items"}
