@@ -72,7 +72,7 @@ def _describe_visits(
     return list(descriptions.values())
 
 
-def _compute_duration_minutes(duty_sessions: Sequence[DutySession], now: dt.datetime) -> int:
+def compute_duration_minutes(duty_sessions: Sequence[DutySession], now: dt.datetime) -> int:
     durations = [(each.end_at or max(now, each.start_at)) - each.start_at for each in duty_sessions]
     return sum(durations, dt.timedelta()) // dt.timedelta(minutes=1)
 
@@ -96,7 +96,7 @@ def load_attendance(session: Session, user: User, date: dt.date) -> AttendanceRe
             "date": date,
             "start_at": duty_sessions[0].start_at if duty_sessions else None,
             "end_at": duty_sessions[-1].end_at if duty_sessions else None,
-            "duration_minutes": _compute_duration_minutes(duty_sessions, now),
+            "duration_minutes": compute_duration_minutes(duty_sessions, now),
             "distance_km": round(sum(each.distance_km for each in duty_sessions), 3),
             "visit_count": len(visits),
             "sessions": [_describe_session(tracked, visits) for tracked in tracked_sessions],

@@ -13,7 +13,7 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import Session
 
 from beatbook.access import build_user_scope
-from beatbook.attendance.service import _compute_duration_minutes as compute_duration_minutes
+from beatbook.attendance.service import compute_duration_minutes
 from beatbook.auth.dependencies import Caller
 from beatbook.company_time import (
     ONE_DAY,
