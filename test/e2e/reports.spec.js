@@ -1,0 +1,46 @@
+const { randomUUID } = require("node:crypto");
+const { test, expect, getVisibleText } = require("./support");
+const { clickButton } = require("./support/clickButton");
+const { getCompanyDate, getCompanyDay } = require("./support/companyDates");
+
+const submitNonVisitReport = async (page, reason) => {
+    await clickButton(page, "Report a day without visits");
+    await page.getByRole("radio", { name: reason }).click();
+    await clickButton(page, "Send report");
+};
+
+test("acceptance 9: a non-visit report is saved, and a second one for the date is refused", async ({
+    company,
+    openApp,
+}) => {
+    const page = await openApp(company.executive);
+    await clickButton(page, "Day reports");
+
+    await submitNonVisitReport(page, "Training");
+    await expect(page.getByRole("button", { name: /Training.*Sent/ })).toBeVisible();
+    await submitNonVisitReport(page, "Office work");
+
+    await expect(getVisibleText(page, "There is already a report for that date.")).toBeVisible();
+    expect((await company.executive.api.get("/reports")).items).toMatchObject([
+        { date: getCompanyDate(), kind: "NON_VISIT", nonVisitReason: "TRAINING" },
+    ]);
+});
+
+test("a worked date without a report leads to its end-of-day report", async ({
+    company,
+    openApp,
+}) => {
+    const { api } = company.executive;
+    const id = randomUUID();
+    await api.post("/duty-sessions", { id, startAt: getCompanyDay(-1).hour(9).toISOString() });
+    await api.post(`/duty-sessions/${id}/end`, { endAt: getCompanyDay(-1).hour(17).toISOString() });
+    const page = await openApp(company.executive);
+    await clickButton(page, "Day reports");
+
+    await clickButton(page, /^Write the report for/);
+    await clickButton(page, /^(Submit|Send) report/);
+
+    await expect
+        .poll(async () => (await api.get("/reports")).items)
+        .toMatchObject([{ date: getCompanyDate(-1), kind: "EOD" }]);
+});
