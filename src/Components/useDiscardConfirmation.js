@@ -1,4 +1,5 @@
 import useOverlay from "./useOverlay";
+import { DISCARD_PROMPT } from "./useUnsavedChangesGuard";
 
 /**
  * Returns `withDiscardConfirmation(action)`, which wraps an action that replaces the content of a
@@ -6,17 +7,10 @@ import useOverlay from "./useOverlay";
  */
 const useDiscardConfirmation = (isDirty, message) => {
     const { confirmAction } = useOverlay();
-    const prompt = {
-        title: "Discard your changes?",
-        message,
-        confirmLabel: "Discard",
-        cancelLabel: "Keep editing",
-        isDestructive: true,
-    };
 
     return action =>
         async (...actionArguments) => {
-            if (!isDirty || (await confirmAction(prompt))) {
+            if (!isDirty || (await confirmAction({ ...DISCARD_PROMPT, message }))) {
                 action(...actionArguments);
             }
         };

@@ -1,15 +1,15 @@
 const { test, expect, getVisibleText, pickDate } = require("./support");
-const { clickButton } = require("./support/clickButton");
+const { pressButton } = require("./support/fieldSteps");
 const { getCompanyDate, getCompanyDay } = require("./support/companyDates");
 
 const requestLeave = async (page, from, to) => {
-    await clickButton(page, "Request leave");
-    await clickButton(page, /^First day/);
+    await pressButton(page, "Request leave");
+    await pressButton(page, /^First day/);
     await pickDate(page, from);
-    await clickButton(page, /^Last day/);
+    await pressButton(page, /^Last day/);
     await pickDate(page, to);
     await page.getByRole("textbox", { name: "Reason" }).fill("Sister's wedding");
-    await clickButton(page, "Send request");
+    await pressButton(page, "Send request");
 };
 
 test("acceptance 8: approved leave shows as approved, and an overlap is rejected", async ({
@@ -17,15 +17,15 @@ test("acceptance 8: approved leave shows as approved, and an overlap is rejected
     openApp,
 }) => {
     const page = await openApp(company.executive);
-    await clickButton(page, "Leave");
+    await pressButton(page, "Leave");
     await requestLeave(page, getCompanyDate(7), getCompanyDate(8));
     await expect(getVisibleText(page, "Pending", { exact: true })).toBeVisible();
     await expect(getVisibleText(page, "Casual leave · 2 days")).toBeVisible();
 
     const headPage = await openApp(company.head);
-    await clickButton(headPage, "Approvals, 1 waiting");
+    await pressButton(headPage, "Approvals, 1 waiting");
     await headPage.getByRole("textbox", { name: /^Comment for Kavya Rao/ }).fill("Enjoy it");
-    await clickButton(headPage, /^Approve Kavya Rao/);
+    await pressButton(headPage, /^Approve Kavya Rao/);
     await expect(getVisibleText(headPage, "Nothing to approve")).toBeVisible();
 
     await page.preview.simulateAppResume();
@@ -45,10 +45,10 @@ test("leave that is requested, cancelled and requested again offline uploads in 
 }) => {
     const page = await openApp(company.executive);
     await page.preview.setNetworkMode("offline");
-    await clickButton(page, "Leave");
+    await pressButton(page, "Leave");
     await requestLeave(page, getCompanyDate(7), getCompanyDate(8));
-    await clickButton(page, /^Cancel request/);
-    await clickButton(page, "Yes, cancel it");
+    await pressButton(page, /^Cancel request/);
+    await pressButton(page, "Yes, cancel it");
     await requestLeave(page, getCompanyDate(8), getCompanyDate(9));
     await expect(getVisibleText(page, "Queued", { exact: true })).toHaveCount(2);
 

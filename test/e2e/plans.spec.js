@@ -1,6 +1,7 @@
+const { planToday } = require("../support/fieldRecords");
 const { test, expect, getVisibleText } = require("./support");
-const { clickButton } = require("./support/clickButton");
-const { getCompanyDate, getCompanyDay } = require("./support/companyDates");
+const { pressButton } = require("./support/fieldSteps");
+const { getCompanyDay } = require("./support/companyDates");
 
 const getStoredPlans = async ({ head, executive }) =>
     (await head.api.get(`/plans/schedule?userId=${executive.id}`)).plans;
@@ -16,7 +17,7 @@ const createWeeklyPlan = ({ head, executive }, dayOffset, customers) =>
     });
 
 const savePlan = async page => {
-    await clickButton(page, /^Save for/);
+    await pressButton(page, /^Save for/);
     await expect(getVisibleText(page, /^Plan saved/)).toBeVisible();
 };
 
@@ -25,15 +26,15 @@ test("a plan saved by the head is on the executive's Beat plan at the next sync"
     openApp,
 }) => {
     const page = await openApp(company.executive);
-    await clickButton(page, "Beat plan");
+    await pressButton(page, "Beat plan");
     const headPage = await openApp(company.head);
 
-    await clickButton(headPage, "Plans");
-    await clickButton(headPage, "Add customers");
+    await pressButton(headPage, "Plans");
+    await pressButton(headPage, "Add customers");
     await headPage.getByRole("checkbox", { name: /Ganesh Traders/ }).click();
     await headPage.getByRole("searchbox").fill("laksh");
     await headPage.getByRole("checkbox", { name: /Lakshmi Agencies/ }).click();
-    await clickButton(headPage, "Add 2 stops");
+    await pressButton(headPage, "Add 2 stops");
     await savePlan(headPage);
     await page.preview.simulateAppResume();
 
@@ -58,13 +59,13 @@ test("a shortened 35-stop beat takes eight taps from Home", async ({ company, op
     }
     const page = await openApp(company.head);
 
-    await clickButton(page, "Plans");
-    await clickButton(page, "Add customers");
+    await pressButton(page, "Plans");
+    await pressButton(page, "Add customers");
     await page.getByRole("radio", { name: "4th Block" }).click();
     await page.getByText("Select all").click();
-    await clickButton(page, "Add 35 stops");
-    await clickButton(page, "Shorten route");
-    await clickButton(page, "Use this order");
+    await pressButton(page, "Add 35 stops");
+    await pressButton(page, "Shorten route");
+    await pressButton(page, "Use this order");
     await savePlan(page);
 
     const [plan] = await getStoredPlans(company);
@@ -75,13 +76,13 @@ test("a day is copied, reordered and trimmed", async ({ company, openApp }) => {
     const [balaji, , ganesh] = company.customers;
     await createWeeklyPlan(company, 1, company.customers);
     const page = await openApp(company.head);
-    await clickButton(page, "Plans");
+    await pressButton(page, "Plans");
 
-    await clickButton(page, "Copy day");
+    await pressButton(page, "Copy day");
     await page.getByRole("radio", { name: /3 stops/ }).click();
-    await clickButton(page, "Move Ganesh Traders");
+    await pressButton(page, "Move Ganesh Traders");
     await page.getByRole("radio", { name: /^First/ }).click();
-    await clickButton(page, "Remove Lakshmi Agencies");
+    await pressButton(page, "Remove Lakshmi Agencies");
     await savePlan(page);
 
     const plans = await getStoredPlans(company);
@@ -90,21 +91,16 @@ test("a day is copied, reordered and trimmed", async ({ company, openApp }) => {
 });
 
 test("removing a date's plan falls back to the weekday's", async ({ company, openApp }) => {
-    const { head, executive, customers } = company;
+    const { head, customers } = company;
     await createWeeklyPlan(company, 0, customers);
-    await head.api.put("/plans", {
-        userId: executive.id,
-        kind: "DAILY",
-        date: getCompanyDate(),
-        customerIds: [customers[0].id],
-    });
+    await planToday(company, [customers[0]]);
     const page = await openApp(head);
-    await clickButton(page, "Plans");
+    await pressButton(page, "Plans");
     await page.getByRole("tab", { name: /^Only/ }).click();
     await expect(page.getByRole("heading", { name: "1 stop" })).toBeVisible();
 
     await getVisibleText(page, "Remove", { exact: true }).click();
-    await clickButton(page, "Remove plan");
+    await pressButton(page, "Remove plan");
 
     await expect(page.getByRole("heading", { name: "3 stops" })).toBeVisible();
     expect(await getStoredPlans(company)).toMatchObject([{ kind: "WEEKLY" }]);
@@ -119,11 +115,11 @@ test("last month's targets are copied, adjusted and saved", async ({ company, op
         visitTarget: 300,
     });
     const page = await openApp(head);
-    await clickButton(page, "Targets");
+    await pressButton(page, "Targets");
 
-    await clickButton(page, "Copy last month");
+    await pressButton(page, "Copy last month");
     await page.getByRole("textbox", { name: "Visits for Kavya Rao" }).fill("320");
-    await clickButton(page, /^Save .* targets$/);
+    await pressButton(page, /^Save .* targets$/);
 
     await expect(getVisibleText(page, "Targets saved for 1 person")).toBeVisible();
     await expect(page.getByRole("button", { name: /^Save .* targets$/ })).toBeDisabled();

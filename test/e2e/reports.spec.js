@@ -1,12 +1,12 @@
 const { randomUUID } = require("node:crypto");
 const { test, expect, getVisibleText } = require("./support");
-const { clickButton } = require("./support/clickButton");
+const { pressButton } = require("./support/fieldSteps");
 const { getCompanyDate, getCompanyDay } = require("./support/companyDates");
 
 const submitNonVisitReport = async (page, reason) => {
-    await clickButton(page, "Report a day without visits");
+    await pressButton(page, "Report a day without visits");
     await page.getByRole("radio", { name: reason }).click();
-    await clickButton(page, "Send report");
+    await pressButton(page, "Send report");
 };
 
 test("acceptance 9: a non-visit report is saved, and a second one for the date is refused", async ({
@@ -14,7 +14,7 @@ test("acceptance 9: a non-visit report is saved, and a second one for the date i
     openApp,
 }) => {
     const page = await openApp(company.executive);
-    await clickButton(page, "Day reports");
+    await pressButton(page, "Day reports");
 
     await submitNonVisitReport(page, "Training");
     await expect(page.getByRole("button", { name: /Training.*Sent/ })).toBeVisible();
@@ -35,10 +35,10 @@ test("a worked date without a report leads to its end-of-day report", async ({
     await api.post("/duty-sessions", { id, startAt: getCompanyDay(-1).hour(9).toISOString() });
     await api.post(`/duty-sessions/${id}/end`, { endAt: getCompanyDay(-1).hour(17).toISOString() });
     const page = await openApp(company.executive);
-    await clickButton(page, "Day reports");
+    await pressButton(page, "Day reports");
 
-    await clickButton(page, /^Write the report for/);
-    await clickButton(page, /^(Submit|Send) report/);
+    await pressButton(page, /^Write the report for/);
+    await pressButton(page, "Submit report");
 
     await expect
         .poll(async () => (await api.get("/reports")).items)

@@ -1,11 +1,11 @@
 const { expect, captureScreen } = require("../e2e/support");
-const { clickButton } = require("../e2e/support/clickButton");
+const { pressButton } = require("../e2e/support/fieldSteps");
 
 /** Opens an online-only screen by its button, captures its error and loading states, and loads it. */
 const captureLoadStates = async (page, screenName, buttonName) => {
     const retryButton = page.getByRole("button", { name: "Retry" });
     await page.preview.setNetworkMode("offline");
-    await clickButton(page, buttonName);
+    await pressButton(page, buttonName);
     await expect(retryButton).toBeVisible();
     await captureScreen(page, `${screenName}-error`);
 

@@ -1,6 +1,6 @@
 const { randomUUID } = require("node:crypto");
 const { test, expect, captureScreen, getVisibleText, pickDate } = require("../e2e/support");
-const { clickButton } = require("../e2e/support/clickButton");
+const { pressButton } = require("../e2e/support/fieldSteps");
 const { getCompanyDate, getCompanyDay } = require("../e2e/support/companyDates");
 const { captureLoadStates } = require("./captureLoadStates");
 
@@ -22,7 +22,7 @@ const decideLeave = (head, { id }, status, comment) =>
 test("leave", async ({ company, openApp }) => {
     const { executive, head } = company;
     const page = await openApp(executive);
-    await clickButton(page, "Leave");
+    await pressButton(page, "Leave");
     await captureScreen(page, "leave-empty");
 
     await createLeave(executive, 20, 21);
@@ -38,19 +38,19 @@ test("leave", async ({ company, openApp }) => {
     await expect(getVisibleText(page, "Dental surgery")).toBeVisible();
     await captureScreen(page, "leave-list");
 
-    await clickButton(page, "Request leave");
+    await pressButton(page, "Request leave");
     await captureScreen(page, "leave-form");
-    await clickButton(page, /^First day/);
+    await pressButton(page, /^First day/);
     await pickDate(page, getCompanyDate(21));
-    await clickButton(page, "Send request");
+    await pressButton(page, "Send request");
     await captureScreen(page, "leave-form-errors");
 
     await page.preview.setNetworkMode("offline");
     await createLeave(executive, 30, 30);
-    await clickButton(page, /^First day/);
+    await pressButton(page, /^First day/);
     await pickDate(page, getCompanyDate(30));
     await page.getByRole("textbox", { name: "Reason" }).fill("House move");
-    await clickButton(page, "Send request");
+    await pressButton(page, "Send request");
     await captureScreen(page, "leave-queued");
     await page.preview.setNetworkMode("online");
     await expect(getVisibleText(page, "Not sent", { exact: true })).toBeVisible();
@@ -65,13 +65,13 @@ test("approvals", async ({ company, openApp }) => {
     await createLeave(company.executive, 7, 8);
     const longNamedUser = await company.addExecutive({ name: LONG_NAME });
     await createLeave(longNamedUser, 10, 375, { reason: "Family reasons. ".repeat(12) });
-    await clickButton(page, "Back");
-    await clickButton(page, /^Approvals/);
+    await pressButton(page, "Back");
+    await pressButton(page, /^Approvals/);
     await page.getByRole("textbox", { name: /^Comment for Kavya/ }).fill("Stock count that week.");
     await captureScreen(page, "approvals");
-    await clickButton(page, /^Reject Kavya/);
+    await pressButton(page, /^Reject Kavya/);
     await captureScreen(page, "approvals-reject");
-    await clickButton(page, "Reject leave");
+    await pressButton(page, "Reject leave");
     await expect(getVisibleText(page, /^Rejected:/)).toBeVisible();
     await page.preview.setNetworkMode("offline");
     await captureScreen(page, "approvals-offline-extreme");
@@ -85,7 +85,7 @@ test("day reports", async ({ company, openApp }) => {
     const { executive, head } = company;
     const { api } = executive;
     const page = await openApp(executive);
-    await clickButton(page, "Day reports");
+    await pressButton(page, "Day reports");
     await captureScreen(page, "reports-empty");
 
     const id = randomUUID();
@@ -110,12 +110,12 @@ test("day reports", async ({ company, openApp }) => {
         .click();
     await captureScreen(page, "report-detail");
 
-    await clickButton(page, "Back");
-    await clickButton(page, "Report a day without visits");
+    await pressButton(page, "Back");
+    await pressButton(page, "Report a day without visits");
     await captureScreen(page, "report-non-visit");
     await page.preview.setNetworkMode("offline");
-    await clickButton(page, "Send report");
+    await pressButton(page, "Send report");
     await captureScreen(page, "reports-queued");
-    await clickButton(page, "Report a day without visits");
+    await pressButton(page, "Report a day without visits");
     await captureScreen(page, "report-non-visit-refused");
 });

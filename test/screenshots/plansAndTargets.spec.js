@@ -1,5 +1,5 @@
 const { test, expect, captureScreen, getVisibleText } = require("../e2e/support");
-const { clickButton } = require("../e2e/support/clickButton");
+const { pressButton } = require("../e2e/support/fieldSteps");
 const { getCompanyDay } = require("../e2e/support/companyDates");
 const { captureLoadStates } = require("./captureLoadStates");
 
@@ -8,32 +8,32 @@ test("plan editor", async ({ demo, openApp }) => {
     await captureLoadStates(page, "plans", "Plans");
     await page.getByRole("tab", { name: /^Tue/ }).click();
     await captureScreen(page, "plans");
-    await clickButton(page, /^Plan for/);
+    await pressButton(page, /^Plan for/);
     await captureScreen(page, "plans-person");
-    await clickButton(page, "Close");
-    await clickButton(page, "Copy day");
+    await pressButton(page, "Close");
+    await pressButton(page, "Copy day");
     await captureScreen(page, "plans-copy");
-    await clickButton(page, "Close");
+    await pressButton(page, "Close");
 
-    await clickButton(page, "Add customers");
+    await pressButton(page, "Add customers");
     await page.getByRole("checkbox").nth(0).click();
     await page.getByRole("checkbox").nth(2).click();
     await captureScreen(page, "plans-add");
     await page.getByRole("searchbox").fill("zzz");
     await captureScreen(page, "plans-add-no-match");
-    await clickButton(page, "Add 2 stops");
-    await clickButton(page, "Shorten route");
+    await pressButton(page, "Add 2 stops");
+    await pressButton(page, "Shorten route");
     await captureScreen(page, "plans-shorten");
-    await clickButton(page, "Use this order");
-    await clickButton(page, "Shorten route");
+    await pressButton(page, "Use this order");
+    await pressButton(page, "Shorten route");
     await captureScreen(page, "plans-already-shortest");
-    await clickButton(page, "Done");
+    await pressButton(page, "Done");
     await page
         .getByRole("button", { name: /^Move / })
         .nth(8)
         .click();
     await captureScreen(page, "plans-move");
-    await clickButton(page, "Close");
+    await pressButton(page, "Close");
     await page.preview.setNetworkMode("offline");
     await captureScreen(page, "plans-stops-offline");
 });
@@ -42,22 +42,20 @@ test("plan editor for one date, without a map", async ({ company, openApp }) => 
     const name = "ஸ்ரீ லட்சுமி Venkateshwara Wholesale Provisions and General Merchants";
     await company.addCustomer({ name });
     const page = await openApp(company.head, { hasMapsKey: false });
-    await clickButton(page, "Plans");
+    await pressButton(page, "Plans");
     await page.getByRole("tab", { name: /^Only/ }).click();
     await expect(getVisibleText(page, /^No stops/)).toBeVisible();
     await captureScreen(page, "plans-empty");
 
-    await clickButton(page, "Add customers");
+    await pressButton(page, "Add customers");
     await page.getByText("Select all").click();
-    await clickButton(page, "Add 4 stops");
+    await pressButton(page, "Add 4 stops");
     await page.getByRole("tab", { name: /^Every/ }).click();
     await captureScreen(page, "plans-discard");
-    await clickButton(page, "Keep editing");
-    await clickButton(page, /^Save for/);
+    await pressButton(page, "Keep editing");
+    await pressButton(page, /^Save for/);
     await expect(getVisibleText(page, /^This date has its own plan/)).toBeVisible();
-    await captureScreen(page, "plans-date-saved");
-    await page.getByRole("button", { name: `Remove ${name}` }).scrollIntoViewIfNeeded();
-    await captureScreen(page, "plans-extreme");
+    await captureScreen(page, "plans-date-saved-extreme");
 });
 
 test("plan editor on a past date", async ({ company, openApp }) => {
@@ -65,7 +63,7 @@ test("plan editor on a past date", async ({ company, openApp }) => {
     const page = await openApp(company.head, {
         beforeLoad: newPage => newPage.clock.setFixedTime(nextSunday),
     });
-    await clickButton(page, "Plans");
+    await pressButton(page, "Plans");
     await page.getByRole("tab", { name: /^Mon/ }).click();
     await page.getByRole("tab", { name: /^Only/ }).click();
     await expect(getVisibleText(page, "This date has passed")).toBeVisible();
@@ -76,18 +74,18 @@ test("targets", async ({ demo, openApp }) => {
     const page = await openApp(demo.head);
     await captureLoadStates(page, "targets", "Targets");
     await captureScreen(page, "targets");
-    await clickButton(page, "Copy last month");
+    await pressButton(page, "Copy last month");
     await captureScreen(page, "targets-copy");
-    await clickButton(page, "Keep these");
-    await clickButton(page, "Next month");
+    await pressButton(page, "Keep these");
+    await pressButton(page, "Next month");
     const valueFields = page.getByRole("textbox", { name: /^Order value/ });
     await expect(valueFields.first()).toHaveValue("");
     await captureScreen(page, "targets-empty");
 
-    await clickButton(page, "Copy last month");
+    await pressButton(page, "Copy last month");
     await valueFields.nth(0).fill("999999999");
     await valueFields.nth(1).fill("3,00,000");
-    await clickButton(page, /^Save/);
+    await pressButton(page, /^Save/);
     await page.preview.setNetworkMode("offline");
     await captureScreen(page, "targets-errors-offline");
 });

@@ -34,7 +34,6 @@ const EMPTY_STATES = {
 };
 
 const DECISION_MESSAGES = {
-    leave_not_pending: "This request has just been cancelled or decided.",
     forbidden: "This request now goes to another approver.",
     not_found: "This request now goes to another approver.",
 };

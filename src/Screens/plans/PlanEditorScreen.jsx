@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { useSchedule } from "../../Api/plans";
 import Button from "../../Components/Button";
 import CacheState from "../../Components/CacheState";
@@ -8,7 +8,7 @@ import QueryState from "../../Components/QueryState";
 import Screen from "../../Components/Screen";
 import useDiscardConfirmation from "../../Components/useDiscardConfirmation";
 import useUnsavedChangesGuard from "../../Components/useUnsavedChangesGuard";
-import { formatDate, formatMonth } from "../../Config/formatters";
+import { formatDate, formatMonthName, joinDetails } from "../../Config/formatters";
 import { addDays } from "../../Domain/dates";
 import { usePlatform } from "../../Stores/PlatformContext";
 import { useAccount } from "../../Stores/ServicesContext";
@@ -40,7 +40,7 @@ const PastDateNotice = ({ date, onSelectDate }) => {
 
 const PlanEditor = ({ users, initialUserId }) => {
     const { DatePicker } = usePlatform();
-    const { scheduler } = useAccount();
+    const { scheduler, sync } = useAccount();
     const today = useToday();
     const isOnline = useIsOnline();
     const [userId, setUserId] = useState(initialUserId ?? users[0].id);
@@ -50,6 +50,11 @@ const PlanEditor = ({ users, initialUserId }) => {
     const draft = usePlanDraft(query.data, day);
     const { saveDraft, removePlan } = usePlanActions({ userId, day, draft });
     const isPast = day.kind === "DAILY" && day.date < today;
+
+    // A stop whose customer is newer than the last sync would count as omitted.
+    useEffect(() => {
+        sync.synchronize();
+    }, [sync]);
 
     useUnsavedChangesGuard(draft.isDirty);
     const withDiscardConfirmation = useDiscardConfirmation(
@@ -87,7 +92,10 @@ const PlanEditor = ({ users, initialUserId }) => {
     return (
         <Screen
             title="Plans"
-            subtitle={formatMonth(day.date)}
+            subtitle={joinDetails(
+                users.find(({ id }) => id === userId)?.name,
+                formatMonthName(day.date),
+            )}
             actions={[
                 { icon: "calendar", label: "Choose a date", onPress: () => setIsPickingDate(true) },
             ]}

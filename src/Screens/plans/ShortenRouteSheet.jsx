@@ -7,8 +7,8 @@ import ButtonRow from "../../Components/ButtonRow";
 import EmptyState from "../../Components/EmptyState";
 import StatRow from "../../Components/StatRow";
 import TimelineRow from "../../Components/TimelineRow";
-import { formatKilometres } from "../../Config/formatters";
-import { computePathLengthM, hasCoordinates } from "../../Domain/geo";
+import { formatDistance, formatKilometres } from "../../Config/formatters";
+import { computeDistanceM, computePathLengthM, hasCoordinates } from "../../Domain/geo";
 import { shortenRoute } from "../../Domain/shortenRoute";
 import RouteMap from "./RouteMap";
 
@@ -17,6 +17,15 @@ const TITLE = "Shorten route";
 const MIN_SAVED_DISTANCE_M = 50;
 
 const formatMetres = distanceM => formatKilometres(distanceM / 1000);
+
+const describeLeg = (previousPoint, stop) => {
+    if (!hasCoordinates(stop)) {
+        return "No map pin, so it goes last";
+    }
+    return previousPoint
+        ? `After ${formatDistance(computeDistanceM(previousPoint, stop))}`
+        : "Start";
+};
 
 const OpenSheet = ({ start, stops, onApply, onClose }) => {
     // Computed once per opening, so that a new position cannot change the order being confirmed.
@@ -79,7 +88,7 @@ const OpenSheet = ({ start, stops, onApply, onClose }) => {
                         marker={index + 1}
                         tone="primary"
                         title={stop.name}
-                        subtitle={!hasCoordinates(stop) && "No map pin, so it goes last"}
+                        subtitle={describeLeg(proposal.stops[index - 1] ?? proposal.start, stop)}
                         isFirst={index === 0}
                         isLast={index === proposal.stops.length - 1}
                     />

@@ -31,6 +31,7 @@ export const usePlanDraft = (schedule, day) => {
         isDirty: customerIds.join() !== initialIds.join(),
         setCustomerIds: setDraftIds,
         setStops: newStops => setDraftIds(newStops.map(({ id }) => id)),
-        discard: () => setDraftIds(null),
+        /** Discards this render's draft only, so that an edit made during a save is kept. */
+        discard: () => setDraftIds(currentIds => (currentIds === draftIds ? null : currentIds)),
     };
 };

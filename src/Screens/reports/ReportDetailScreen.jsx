@@ -6,6 +6,7 @@ import Screen from "../../Components/Screen";
 import { formatDate, formatDateTime } from "../../Config/formatters";
 import { NON_VISIT_REASON_LABELS, REPORT_KIND_LABELS } from "../../Config/labels";
 import { useProfile, useRecord } from "../../Stores/useRecords";
+import DaySummary from "../home/DaySummary";
 import ReportStatusChip from "./ReportStatusChip";
 
 /** Shows `route.params.report`, which may be a team member's. The user's own follows its upload. */
@@ -41,6 +42,7 @@ const ReportDetailScreen = ({ navigation, route }) => {
                     value={report.notes || "None"}
                 />
             </Card>
+            {isOwn && kind === "EOD" && <DaySummary date={date} />}
             <Card variant="list">
                 <ListRow
                     icon="clock"

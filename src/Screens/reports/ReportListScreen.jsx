@@ -15,8 +15,12 @@ import { sortNewestFirst } from "../../Domain/records";
 import { useAccount } from "../../Stores/ServicesContext";
 import { useToday } from "../../Stores/useNow";
 import { useRecords } from "../../Stores/useRecords";
-import { REPORT_ICONS } from "./reportAppearance";
 import ReportStatusChip from "./ReportStatusChip";
+
+const REPORT_ICONS = {
+    EOD: { icon: "clipboard", tone: "primary" },
+    NON_VISIT: { icon: "briefcase", tone: "violet" },
+};
 
 const UnreportedDates = ({ dates, onSelect }) => (
     <Card variant="list" title="Still to send">

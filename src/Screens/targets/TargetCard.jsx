@@ -1,4 +1,4 @@
-import { useWatch } from "react-hook-form";
+import { useFormState, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import Avatar from "../../Components/Avatar";
 import Card from "../../Components/Card";
@@ -19,6 +19,7 @@ const formatTarget = target =>
 
 const TargetCard = ({ control, member, previousMonthName }) => {
     const { userId, name, previousTarget } = member;
+    const { isSubmitting } = useFormState({ control });
     const valueTarget = parseValueTarget(useWatch({ control, name: `${userId}.valueTarget` }));
 
     return (
@@ -37,6 +38,7 @@ const TargetCard = ({ control, member, previousMonthName }) => {
                     accessibilityLabel={`Order value for ${name}`}
                     inputMode="decimal"
                     maxLength={15}
+                    isDisabled={isSubmitting}
                     hint={valueTarget > 0 ? formatRoundedMoney(valueTarget) : "No target set"}
                     style={styles.value}
                 />
@@ -47,6 +49,7 @@ const TargetCard = ({ control, member, previousMonthName }) => {
                     accessibilityLabel={`Visits for ${name}`}
                     inputMode="numeric"
                     maxLength={5}
+                    isDisabled={isSubmitting}
                     style={styles.visits}
                 />
             </View>
