@@ -1,26 +1,26 @@
-import { formatAge } from "../Config/formatters";
+import { formatAge, joinDetails } from "../Config/formatters";
 import { useNow } from "../Stores/useNow";
-import { useIsOnline, useSyncedAt } from "../Stores/useSyncStatus";
+import { useIsOnline, useSyncedAt, useUploadCounts } from "../Stores/useSyncStatus";
 import Banner from "./Banner";
 
 const VisibleBanner = ({ query, message, variant }) => {
     const now = useNow();
     const syncedAt = useSyncedAt();
     const updatedAt = query ? query.dataUpdatedAt : syncedAt;
-    const age = updatedAt ? formatAge(updatedAt, now) : null;
-    const defaultMessage = query
-        ? ["You're offline.", age && `Last updated ${age}.`]
-        : [
-              age ? `Offline, synced ${age}.` : "You're offline.",
-              "Your work is saved on this phone.",
-          ];
+    const { unsentCount } = useUploadCounts();
+    const age = updatedAt && `${query ? "updated" : "synced"} ${formatAge(updatedAt, now)}`;
+    const defaultMessage = joinDetails(
+        "You're offline",
+        age,
+        unsentCount > 0 && `${unsentCount} to upload`,
+    );
 
     return (
         <Banner
             tone="warning"
             icon="wifi-off"
             variant={variant}
-            message={message ?? defaultMessage.filter(Boolean).join(" ")}
+            message={message ?? defaultMessage}
         />
     );
 };

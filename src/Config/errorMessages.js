@@ -15,6 +15,8 @@ const ERROR_MESSAGES = {
     not_found: "This is no longer available to you. Ask your head or your administrator.",
     validation_failed: "Some details weren't accepted. Check them and try again.",
     payload_too_large: "This is too large to send.",
+    invalid_file: "This photo can't be read. Discard it and take it again.",
+    image_too_large: "This photo is too large to send.",
     id_conflict: "A different version of this has already been saved.",
 
     permission_required: "Beatbook needs your location to start your day.",
@@ -28,6 +30,8 @@ const ERROR_MESSAGES = {
     cart_empty: "Add at least one item.",
     too_many_lines: `An order holds up to ${MAX_ORDER_LINE_COUNT} items. Place this one, then start another.`,
     unknown_price: "A price in this order isn't one of the company's prices.",
+    unknown_item: "An item in this order isn't in the company's catalogue.",
+    cancellation_window_closed: "You can cancel an order only on its day. Ask your head.",
     order_after_check_out: "This order was placed after the visit had ended.",
 
     report_exists: "There is already a report for that date.",

@@ -2,6 +2,9 @@ import moment from "moment-timezone";
 import { setCompanyTimeZone } from "../Domain/dates";
 import { MINUTE_MS } from "./constants";
 
+/** Keeps a figure and its unit on one line. */
+const NO_BREAK_SPACE = "\u00A0";
+
 const createNumberFormats = currency => {
     const locale = currency === "INR" ? "en-IN" : "en";
     const createMoneyFormat = digitCount =>
@@ -41,11 +44,13 @@ export const formatCount = (count, singular, plural = `${singular}s`) =>
 /** Rounds down, so that 100% is shown only for a target that has been met. */
 export const formatPercent = percent => `${formatNumber(Math.floor(percent))}%`;
 
-export const formatKilometres = distanceKm => `${distanceKm.toFixed(1)} km`;
+export const formatKilometres = distanceKm => `${distanceKm.toFixed(1)}${NO_BREAK_SPACE}km`;
 
 /** "350 m", "1.1 km" */
 export const formatDistance = distanceM =>
-    distanceM < 995 ? `${Math.round(distanceM / 10) * 10} m` : formatKilometres(distanceM / 1000);
+    distanceM < 995
+        ? `${Math.round(distanceM / 10) * 10}${NO_BREAK_SPACE}m`
+        : formatKilometres(distanceM / 1000);
 
 /** "6 min", "3 h 05 min" */
 export const formatDuration = durationMs => {
@@ -57,7 +62,7 @@ export const formatDuration = durationMs => {
 };
 
 /** "9:12 am" */
-export const formatTime = instant => moment(instant).format("h:mm a");
+export const formatTime = instant => moment(instant).format(`h:mm${NO_BREAK_SPACE}a`);
 
 /** "Tue 12 Jan", with the year when it is not the current one. Takes a date or an instant. */
 export const formatDate = date =>

@@ -25,7 +25,7 @@ const CartLineRow = ({ line, usualQuantity }) => {
                     <AppText variant="caption" color="textSecondary">
                         {joinDetails(
                             line.itemCode,
-                            `${formatMoney(parseMoney(line.unitPrice))} per ${line.unit}`,
+                            `${formatMoney(parseMoney(line.unitPrice))} / ${line.unit}`,
                         )}
                     </AppText>
                 </View>

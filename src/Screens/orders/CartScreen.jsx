@@ -79,7 +79,7 @@ const CartScreen = ({ navigation }) => {
     const placeOrder = withErrorToast(async () => {
         if (await confirmQuantities()) {
             await orders.placeOrder();
-            showToast(isOnline ? "Order saved" : "Order saved. It uploads when you have a signal.");
+            showToast(isOnline ? "Order saved" : "Order saved on this phone");
             navigation.popTo("Visit", { customerId: visit.customerId }, { merge: true });
         }
     });

@@ -22,7 +22,7 @@ import { computeCartTotal } from "../../Domain/cart";
 import { isPlacedOrder } from "../../Domain/figures";
 import { DISCUSSION_KEY } from "../../Services/field/visits";
 import { useAccount } from "../../Stores/ServicesContext";
-import { useCartLines } from "../../Stores/useCart";
+import { useCart, useCartLines } from "../../Stores/useCart";
 import { useCustomerHistory } from "../../Stores/useCustomerHistory";
 import { useDraft } from "../../Stores/useDraft";
 import { useNow } from "../../Stores/useNow";
@@ -85,10 +85,27 @@ const DiscussionCard = ({ visit }) => {
     );
 };
 
+const CartCard = () => {
+    const navigation = useNavigation();
+    const cartLines = useCartLines();
+
+    return (
+        <Card variant="rows">
+            <ListRow
+                icon="shopping-cart"
+                tone="warning"
+                title={formatMoney(computeCartTotal(cartLines))}
+                subtitle={`${formatCount(cartLines.length, "item")}, not ordered yet`}
+                action={<Button label="Review" onPress={() => navigation.navigate("Cart")} />}
+            />
+        </Card>
+    );
+};
+
 const OpenVisit = ({ visit, customer, repeatedLines, onCheckedOut }) => {
     const navigation = useNavigation();
     const { callCustomer } = useCustomerContact(customer);
-    const cartLines = useCartLines();
+    const hasCart = useCart(({ lines }) => lines.length > 0);
     const orders = useCustomerHistory("orders", customer.id);
     const lastVisit = useCustomerHistory("visits", customer.id).find(({ id }) => id !== visit.id);
     const visitOrders = orders.filter(({ visitId }) => visitId === visit.id);
@@ -113,19 +130,7 @@ const OpenVisit = ({ visit, customer, repeatedLines, onCheckedOut }) => {
                 />
             }
         >
-            {cartLines.length > 0 && (
-                <Card variant="rows">
-                    <ListRow
-                        icon="shopping-cart"
-                        tone="warning"
-                        title={formatMoney(computeCartTotal(cartLines))}
-                        subtitle={`${formatCount(cartLines.length, "item")}, not ordered yet`}
-                        action={
-                            <Button label="Review" onPress={() => navigation.navigate("Cart")} />
-                        }
-                    />
-                </Card>
-            )}
+            {hasCart && <CartCard />}
             {visitOrders.length > 0 && (
                 <Card variant="list" title="Ordered in this visit">
                     {visitOrders.map(order => (
@@ -133,7 +138,7 @@ const OpenVisit = ({ visit, customer, repeatedLines, onCheckedOut }) => {
                     ))}
                 </Card>
             )}
-            {cartLines.length === 0 && !hasOrder && (
+            {!hasCart && !hasOrder && (
                 <CacheState collection="items" skeleton="card">
                     <UsualOrderCard visit={visit} repeatedLines={repeatedLines} />
                 </CacheState>

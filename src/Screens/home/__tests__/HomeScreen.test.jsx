@@ -1,0 +1,54 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { buildItem } from "../../../../test/helpers/factories";
+import { renderApp } from "../../../../test/helpers/renderApp";
+import { startVisit } from "../../../../test/helpers/signInToStub";
+import { replyWithError } from "../../../../test/helpers/stubApi";
+import { getToday, toMonth } from "../../../Domain/dates";
+
+test("a failed first sync shows Retry instead of zeros", async () => {
+    await renderApp({ routes: { "GET /sync": replyWithError(500, "internal_error") } });
+
+    expect(await screen.findByRole("button", { name: "Retry" })).toBeOnTheScreen();
+    expect(screen.queryByText("Order value")).toBeNull();
+});
+
+test("a month without a target says so", async () => {
+    await renderApp();
+
+    expect(await screen.findByText("No target set")).toBeOnTheScreen();
+});
+
+test("queued value shows beside the achievement and is not part of it", async () => {
+    const month = toMonth(getToday());
+    await renderApp({
+        sync: {
+            targets: [{ id: "target-1", month, valueTarget: "10000.00", visitTarget: 0 }],
+            summaries: [{ month, orderValue: "2500.00", visitCount: 0 }],
+        },
+        prepare: async account => {
+            await startVisit(account);
+            await account.orders.setItemQuantity(buildItem({ price: "100.00" }), 10);
+            await account.orders.placeOrder();
+        },
+    });
+
+    expect(await screen.findByText("+ ₹1,000 to upload")).toBeOnTheScreen();
+    expect(screen.getByText("25%")).toBeOnTheScreen();
+});
+
+test("End day only ends duty when the date already has a report", async () => {
+    const report = { id: "report-1", date: getToday(), kind: "EOD", isSuperseded: false };
+    await renderApp({ sync: { reports: [report] }, prepare: account => account.duty.startDay() });
+
+    fireEvent.press(await screen.findByRole("button", { name: "End day" }));
+    await screen.findByText("End your day?");
+    fireEvent.press(screen.getAllByRole("button", { name: "End day" }).at(-1));
+
+    expect(await screen.findByText("Day ended")).toBeOnTheScreen();
+});
+
+test("an issued password prompts the user to choose their own", async () => {
+    await renderApp({ user: { mustChangePassword: true } });
+
+    expect(await screen.findByText(/Choose your own/)).toBeOnTheScreen();
+});

@@ -1,0 +1,42 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { buildItem } from "../../../../test/helpers/factories";
+import { renderApp } from "../../../../test/helpers/renderApp";
+import { startVisit } from "../../../../test/helpers/signInToStub";
+import { replyWithError } from "../../../../test/helpers/stubApi";
+
+const queueOrder = async account => {
+    await startVisit(account);
+    await account.orders.setItemQuantity(buildItem({ price: "100.00" }), 3);
+    await account.orders.placeOrder();
+};
+
+const renderRefusedCheckIn = () =>
+    renderApp({
+        route: "Uploads",
+        routes: {
+            "POST /duty-sessions": ({ body }) => body,
+            "POST /visits": replyWithError(409, "visit_already_open"),
+        },
+        prepare: queueOrder,
+    });
+
+test("a waiting entry cannot be discarded", async () => {
+    await renderApp({ route: "Uploads", prepare: queueOrder });
+
+    expect(await screen.findByText("Order · ₹300")).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Discard" })).toBeNull();
+});
+
+test("a refused entry shows its cause in the user's words", async () => {
+    await renderRefusedCheckIn();
+
+    expect(await screen.findByText(/Another visit is still open/)).toBeOnTheScreen();
+});
+
+test("the confirmation to discard names the entry's dependants", async () => {
+    await renderRefusedCheckIn();
+
+    fireEvent.press(await screen.findByRole("button", { name: "Discard" }));
+
+    expect(await screen.findByText(/deleted too:\s+• Order · ₹300/)).toBeOnTheScreen();
+});
