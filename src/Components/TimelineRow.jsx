@@ -22,7 +22,7 @@ const TimelineRow = ({
     return (
         <View style={styles.row}>
             <View style={styles.rail}>
-                <View style={[styles.lineAbove, !isFirst && styles.line]} />
+                <View style={[styles.segment, !isFirst && styles.line]} />
                 <View style={[styles.marker, { backgroundColor: isFilled ? color : tint }]}>
                     {icon ? (
                         <Icon name={icon} size="tiny" color={contentColor} />
@@ -36,7 +36,7 @@ const TimelineRow = ({
                         </AppText>
                     )}
                 </View>
-                <View style={[styles.lineBelow, !isLast && styles.line]} />
+                <View style={[styles.segment, !isLast && styles.line]} />
             </View>
             <ListRow hasChevron={false} {...rowProps} style={styles.content} />
         </View>
@@ -46,8 +46,7 @@ const TimelineRow = ({
 const styles = StyleSheet.create({
     row: { flexDirection: "row", gap: spacing.md },
     rail: { alignItems: "center" },
-    lineAbove: { height: spacing.lg },
-    lineBelow: { flex: 1 },
+    segment: { flex: 1 },
     line: { width: 2, backgroundColor: colors.border },
     marker: {
         width: MARKER_SIZE,

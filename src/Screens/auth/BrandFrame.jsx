@@ -21,7 +21,7 @@ const BrandFrame = ({ children }) => {
                         Beatbook
                     </AppText>
                     <AppText color="onPrimarySecondary" align="center">
-                        Your beat, visits and orders, with or without signal
+                        Your sales day, with or without signal
                     </AppText>
                 </View>
                 {children ? (

@@ -23,12 +23,12 @@ const CustomerPinMap = ({ customer, position }) => {
                 markers={markers}
                 fitKey={markers.map(({ lat, lng }) => [lat, lng]).join()}
                 isInteractive={false}
-                style={styles.map}
+                style={position ? styles.tallMap : styles.map}
             />
         </Card>
     );
 };
 
-const styles = StyleSheet.create({ map: { height: 160 } });
+const styles = StyleSheet.create({ map: { height: 160 }, tallMap: { height: 320 } });
 
 export default CustomerPinMap;

@@ -29,6 +29,7 @@ export const TEAM_TILES = [
     { label: "Team records", icon: "folder", tone: "pink", route: "TeamRecords" },
     { label: "Plans", icon: "edit-3", tone: "violet", route: "PlanEditor" },
     { label: "Targets", icon: "target", tone: "red", route: "Targets" },
+    { label: "Log coaching", icon: "award", tone: "amber", route: "CoachingForm", roles: ["HEAD"] },
     { label: "Export", icon: "download", tone: "cyan", route: "Export" },
     { label: "Import", icon: "upload", tone: "green", route: "Import", roles: ADMIN_ROLES },
 ];

@@ -56,7 +56,7 @@ const CartLineRow = ({ line, usualQuantity }) => {
 };
 
 const styles = StyleSheet.create({
-    line: { paddingVertical: spacing.sm },
+    line: { paddingVertical: spacing.sm, gap: spacing.xxs },
     row: { flexDirection: "row", alignItems: "center", columnGap: spacing.md },
     wrapping: { flexWrap: "wrap" },
     fill: { flex: 1 },

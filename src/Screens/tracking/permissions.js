@@ -16,7 +16,7 @@ export const PERMISSIONS = [
         name: "notifications",
         icon: "bell",
         title: "Notifications",
-        subtitle: "Shows when you're on duty, and leave decisions",
+        subtitle: "Duty status and leave decisions",
     },
 ];
 

@@ -18,7 +18,7 @@ const describeDiscard = dependantTitles => {
     const unnamedCount = dependantTitles.length - names.length;
     return [
         "It will be deleted from this phone and never sent.",
-        names.length > 0 && "These depend on it and will be deleted too:",
+        names.length > 0 && "\nThese need it and will be deleted too:",
         ...names,
         unnamedCount > 0 && `• ${formatCount(unnamedCount, "more item")}`,
     ]

@@ -3,7 +3,7 @@ import {
     formatDate,
     formatDateRange,
     formatDateTime,
-    formatRoundedMoney,
+    formatMoney,
     joinDetails,
 } from "../../Config/formatters";
 import {
@@ -13,7 +13,7 @@ import {
 } from "../../Config/labels";
 import { parseMoney } from "../../Domain/money";
 
-const describeTotal = ({ total }) => formatRoundedMoney(parseMoney(total));
+const describeTotal = ({ total }) => formatMoney(parseMoney(total));
 const describePhotos = ({ photoUrls }) =>
     photoUrls.length > 0 && formatCount(photoUrls.length, "photo");
 

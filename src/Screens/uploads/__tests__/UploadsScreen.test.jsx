@@ -23,7 +23,7 @@ const renderRefusedCheckIn = () =>
 test("a waiting entry cannot be discarded", async () => {
     await renderApp({ route: "Uploads", prepare: queueOrder });
 
-    expect(await screen.findByText("Order · ₹300")).toBeOnTheScreen();
+    expect(await screen.findByText("Order · ₹300.00")).toBeOnTheScreen();
     expect(screen.queryByRole("button", { name: "Discard" })).toBeNull();
 });
 
