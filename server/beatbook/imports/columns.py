@@ -8,12 +8,12 @@ from typing import Any
 from pydantic import TypeAdapter, ValidationError
 
 from beatbook.imports.cells import Cell, UnusableCell, format_cell
+from beatbook.imports.numbers import check_not_rounded
 from beatbook.imports.problems import InputError
 
-# What Excel makes of a long number, and of letters that the file's encoding lacks.
-ROUNDED_NUMBER_PATTERN = re.compile(r"\d(?:[.,]\d+)?E\+\d+", re.IGNORECASE)
+# What Excel saves in a CSV file for letters that the encoding lacks, and for a failed formula.
 LOST_TEXT_PATTERN = re.compile(r"\ufffd|\?{3}")
-MAX_EXACT_NUMBER = 10**15
+FORMULA_ERRORS = {"#DIV/0!", "#N/A", "#NAME?", "#NULL!", "#NUM!", "#REF!", "#VALUE!"}
 
 UNUSABLE_CELL_MESSAGES = {
     "date_cell": "the cell holds a date or time; format it as text and type the value again",
@@ -31,11 +31,8 @@ CellParser = Callable[[str | Decimal], object]
 
 
 def parse_text(cell: str | Decimal) -> str:
-    text = format_cell(cell)
-    is_inexact = isinstance(cell, Decimal) and abs(cell) >= MAX_EXACT_NUMBER
-    if is_inexact or ROUNDED_NUMBER_PATTERN.fullmatch(text):
-        message = "a spreadsheet has rounded this number; format it as text and type it again"
-        raise InputError("rounded_number", message)
+    check_not_rounded(cell)
+    text = format_cell(cell).replace("\u00a0", " ")
     if LOST_TEXT_PATTERN.search(text):
         message = "letters were lost when the file was saved; save it as xlsx or as UTF-8 CSV"
         raise InputError("lost_characters", message)
@@ -60,6 +57,8 @@ class Column:
 
     def convert_cell(self, cell: Cell) -> Any:
         """Returns None for an empty cell of an optional column."""
+        if cell in FORMULA_ERRORS:
+            cell = UnusableCell("formula_error", str(cell))
         if isinstance(cell, UnusableCell):
             raise InputError(cell.error_code, UNUSABLE_CELL_MESSAGES[cell.error_code])
         if cell == "":

@@ -9,7 +9,7 @@ from beatbook.imports.problems import InputError
 
 
 def normalize_name(name: str) -> str:
-    return " ".join(unicodedata.normalize("NFC", name).casefold().split())
+    return " ".join(unicodedata.normalize("NFKC", name).casefold().split()).removesuffix(".")
 
 
 class GroupIndex:

@@ -39,7 +39,7 @@ class Importer(ABC):
 def find_differences(
     record: Values, values: Values, group_columns: Collection[str]
 ) -> dict[str, Any]:
-    """Compares exactly, except that `group_columns` ignore letter case and spacing."""
+    """Compares exactly, except that `group_columns` are compared by `normalize_name`."""
     return {
         column: value
         for column, value in values.items()

@@ -17,6 +17,7 @@ VARIANTS = {
     "utf-8 with a byte order mark": CLEAN_TEXT.encode("utf-8-sig"),
     "utf-16 with tabs": CLEAN_TEXT.replace(",", "\t").encode("utf-16"),
     "windows-1252 with crlf": CLEAN_TEXT.replace("\n", "\r\n").encode("cp1252"),
+    "no-break space": CLEAN_TEXT.replace(" ", "\u00a0"),
     "carriage returns": CLEAN_TEXT.replace("\n", "\r"),
     "semicolons and decimal commas": SEMICOLON_TEXT,
     "separator hint": f"sep=;\n{SEMICOLON_TEXT}",

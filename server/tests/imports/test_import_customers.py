@@ -33,7 +33,7 @@ def test_import_creates_a_customer_with_every_value(admin_client):
 
 def test_import_creates_only_the_missing_territories(admin_client, territory):
     result = import_rows(
-        admin_client, "1,A,Dealer,NORTH\n", "2,B,Dealer,Old  Town\n", "3,C,Dealer,old town\n"
+        admin_client, "1,A,Dealer,NORTH\n", "2,B,Dealer,Old  Town\n", "3,C,Dealer,old town.\n"
     )
 
     assert result["newGroups"] == ["Old  Town"]
@@ -91,6 +91,7 @@ def test_one_invalid_row_stops_every_row(admin_client, session):
         (f"2,{'x' * 201},Dealer,North", "name", "too_long"),
         ("2,a\0b,Dealer,North", "name", "invalid_value"),
         ("2,???? ????,Dealer,North", "name", "lost_characters"),
+        ("2,Shop,Dealer,#N/A", "territory", "formula_error"),
         ("2,Shop,Kiosk,North", "type", "unknown_choice"),
         ("2,Shop,Dealer,North,9.19877E+11", "phone", "rounded_number"),
         ("2,Shop,Dealer,North,,,91,77", "lat", "out_of_range"),

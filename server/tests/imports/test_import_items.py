@@ -26,6 +26,7 @@ def import_price(client, price):
         ("12,5", "12.50"),
         ("1,20,000", "120000.00"),
         ("0.500", "0.50"),
+        ("\uff11\uff12\uff0e\uff15", "12.50"),
         ("१२३", "123.00"),
     ],
 )
@@ -43,6 +44,7 @@ def test_price_is_read_as_written(admin_client, text, expected_price):
         ("₹1.200", "ambiguous_number"),
         ("1,2,3", "not_a_number"),
         ("1.234.50", "not_a_number"),
+        ("1.20E+05", "rounded_number"),
         ("$12", "not_a_number"),
         ("12.3456", "too_many_decimals"),
         ("-5", "out_of_range"),
