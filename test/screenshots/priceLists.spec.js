@@ -35,4 +35,16 @@ test("first price list", async ({ emptyServer, openApp }) => {
     await pressButton(page, "Publish");
     await expect(getVisibleText(page, /isn't a complete PDF/)).toBeVisible();
     await captureScreen(page, "admin-price-list-form-refused");
+
+    await chooseFile(page, /^PDF:/, PDF_FILE);
+    await pressButton(page, /^Effective from:/);
+    await pressButton(page, "Next month");
+    await page.locator("[data-date]").first().click();
+    await pressButton(page, "Publish");
+    await expect(getVisibleText(page, "Scheduled", { exact: true })).toBeVisible();
+    await captureScreen(page, "admin-price-lists-scheduled");
+    await pressButton(page, "Withdraw Festive prices");
+    await captureScreen(page, "admin-price-lists-withdraw");
+    await pressButton(page, "Withdraw");
+    await expect(getVisibleText(page, "No price list yet")).toBeVisible();
 });

@@ -10,11 +10,13 @@ import Thumbnail from "./Thumbnail";
 /** A row of thumbnails that open full screen. With `onRemove(url)` each has a remove button. */
 const PhotoGrid = ({ urls, onRemove }) => {
     const [openIndex, setOpenIndex] = useState(null);
+    // A form keeps its free cells, so that thumbnails do not change size as photos are added.
+    const cellCount = onRemove ? MAX_PHOTO_COUNT : urls.length;
 
     const renderPhoto = (url, index) => (
         <>
             <Touchable label={`Open photo ${index + 1}`} onPress={() => setOpenIndex(index)}>
-                <Thumbnail url={url} />
+                <Thumbnail url={url} style={cellCount === 1 && styles.wideThumbnail} />
             </Touchable>
             {onRemove && (
                 <Touchable
@@ -33,7 +35,7 @@ const PhotoGrid = ({ urls, onRemove }) => {
     return (
         <>
             <View style={styles.row}>
-                {Array.from({ length: MAX_PHOTO_COUNT }, (_, index) => (
+                {Array.from({ length: cellCount }, (_, index) => (
                     <View key={urls[index] ?? index} style={styles.cell}>
                         {urls[index] ? renderPhoto(urls[index], index) : null}
                     </View>
@@ -53,6 +55,7 @@ const PhotoGrid = ({ urls, onRemove }) => {
 const styles = StyleSheet.create({
     row: { flexDirection: "row", gap: spacing.sm },
     cell: { flex: 1 },
+    wideThumbnail: { aspectRatio: 4 / 3 },
     removeTarget: {
         position: "absolute",
         top: 0,

@@ -13,7 +13,8 @@ const DraftBanners = ({ type, drafts }) => {
             <Banner
                 key={recordId}
                 icon="edit-3"
-                message={customer ? `Unfinished draft for ${customer.name}` : "Unfinished draft"}
+                title="Unfinished draft"
+                message={customer?.name ?? "Saved on this phone"}
                 action={{
                     label: "Continue",
                     onPress: () => navigation.navigate(type.formRoute, { customerId }),

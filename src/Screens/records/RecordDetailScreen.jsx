@@ -1,14 +1,20 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
 import { useFieldRecord } from "../../Api/fieldRecords";
+import AppText from "../../Components/AppText";
 import Banner from "../../Components/Banner";
 import Card from "../../Components/Card";
+import ChipRow from "../../Components/ChipRow";
 import DetailRow from "../../Components/DetailRow";
-import ListRow from "../../Components/ListRow";
+import Divider from "../../Components/Divider";
+import IconBadge from "../../Components/IconBadge";
 import OfflineBanner from "../../Components/OfflineBanner";
 import QueryState from "../../Components/QueryState";
 import Screen from "../../Components/Screen";
+import StatusChip from "../../Components/StatusChip";
 import UploadChip from "../../Components/UploadChip";
-import { formatDate, formatDateTime } from "../../Config/formatters";
+import { formatDate, formatDateTime, joinDetails } from "../../Config/formatters";
+import { spacing } from "../../Config/theme";
 import PhotoGrid from "../photos/PhotoGrid";
 import { getAuthorName } from "./recordTypes";
 
@@ -32,30 +38,36 @@ const RecordDetails = ({ type, record, facts, texts }) => {
                     action={{ label: "Uploads", onPress: () => navigation.navigate("Uploads") }}
                 />
             )}
-            <Card variant="rows">
-                <ListRow
-                    icon={type.icon}
-                    tone={type.tone}
-                    title={type.summarizeRecord(record).title}
-                    subtitle={formatDate(record.date)}
-                    trailing={
-                        record.uploadStatus && <UploadChip uploadStatus={record.uploadStatus} />
-                    }
-                />
+            <Card>
+                <View style={styles.summary}>
+                    <IconBadge icon={type.icon} tone={type.tone} />
+                    <View style={styles.titles}>
+                        <AppText variant="subheading">{type.summarizeRecord(record).title}</AppText>
+                        <ChipRow>
+                            <StatusChip
+                                icon="calendar"
+                                tone="neutral"
+                                label={formatDate(record.date)}
+                            />
+                            <UploadChip uploadStatus={record.uploadStatus} />
+                        </ChipRow>
+                    </View>
+                </View>
+                {renderRows(facts)}
+                {textRows.length > 0 && <Divider />}
+                {textRows}
             </Card>
-            {textRows.length > 0 && <Card>{textRows}</Card>}
             {record.photoUrls?.length > 0 && (
                 <Card title="Photos">
                     <PhotoGrid urls={record.photoUrls} />
                 </Card>
             )}
-            <Card title="Details">
-                {renderRows({
-                    ...facts,
-                    "Recorded by": getAuthorName(record),
-                    "Recorded at": formatDateTime(record.createdAt),
-                })}
-            </Card>
+            <AppText variant="caption" color="textSecondary" align="center">
+                {joinDetails(
+                    `Recorded by ${getAuthorName(record)}`,
+                    formatDateTime(record.createdAt),
+                )}
+            </AppText>
         </>
     );
 };
@@ -77,5 +89,10 @@ const RecordDetailScreen = ({ type, describeRecord }) => {
         </Screen>
     );
 };
+
+const styles = StyleSheet.create({
+    summary: { flexDirection: "row", gap: spacing.md },
+    titles: { flex: 1, gap: spacing.xs },
+});
 
 export default RecordDetailScreen;

@@ -112,7 +112,7 @@ const TeamRecordsScreen = ({ route }) => {
 };
 
 const styles = StyleSheet.create({
-    filters: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+    filters: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
 });
 
 export default TeamRecordsScreen;

@@ -1,7 +1,7 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { renderApp } from "../../../../test/helpers/renderApp";
 
-const pressButton = async name => fireEvent.press(await screen.findByRole("button", { name }));
+const pressButton = async name => fireEventAsync.press(await screen.findByRole("button", { name }));
 
 const openFeedbackForm = options =>
     renderApp({ route: "FeedbackForm", params: { customerId: "customer-1" }, ...options });
@@ -30,7 +30,7 @@ const saveDraft = (account, recordId) =>
 
 test("feedback without a photo is not queued", async () => {
     const { account } = await openFeedbackForm();
-    fireEvent.changeText(screen.getByLabelText("Description"), "Torn pack");
+    await fireEventAsync.changeText(screen.getByLabelText("Description"), "Torn pack");
 
     await pressButton("Save feedback");
 
@@ -40,7 +40,7 @@ test("feedback without a photo is not queued", async () => {
 
 test("saved feedback waits in the queue for its customer and its photo", async () => {
     const { account, platform } = await openFeedbackForm();
-    fireEvent.changeText(screen.getByLabelText("Description"), "Torn pack");
+    await fireEventAsync.changeText(screen.getByLabelText("Description"), "Torn pack");
     await addGalleryPhoto();
 
     await pressButton("Save feedback");
