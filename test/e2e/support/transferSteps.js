@@ -1,0 +1,20 @@
+const { expect } = require("@playwright/test");
+const { pressButton } = require("./fieldSteps");
+
+/** Picks a CSV file with `lines` on the Import screen. */
+const chooseCsvFile = async (page, lines, name = "outlets.csv") => {
+    const fileChooser = page.waitForEvent("filechooser");
+    await pressButton(page, /^Choose (a|another) file$/);
+    await (
+        await fileChooser
+    ).setFiles({ name, mimeType: "text/csv", buffer: Buffer.from(lines.join("\n")) });
+};
+
+/** Waits for the share sheet, and resolves with the shared file's `name` and `text`. */
+const readSharedFile = async page => {
+    await expect(page.getByRole("dialog", { name: "Share" })).toBeVisible();
+    const { name, uri } = (await page.preview.getShares()).at(-1);
+    return { name, text: await page.evaluate(async url => (await fetch(url)).text(), uri) };
+};
+
+module.exports = { chooseCsvFile, readSharedFile };
