@@ -1,0 +1,113 @@
+import { createCompany } from "../support/company";
+import { startServer } from "../support/server";
+import { getMiddayTimeZone } from "../helpers/middayTimeZone";
+import { drawDayPlan } from "./dayPlan";
+import { startFaultyNetwork } from "./faultyNetwork";
+import { createFaultyPhone } from "./faultyPhone";
+import { startKillableServer } from "./killableServer";
+import { MUTATIONS } from "./mutations";
+import { createRandom } from "./random";
+import { findRowViolations } from "./storedRows";
+import { runWorkingDay } from "./workingDay";
+
+const PHONE_COUNT = 8;
+/** The days of a batch share a territory and one server kill, and are checked together. */
+const BATCH_DAY_COUNT = 50;
+const SETUP_TOKEN_LIFETIME_SECONDS = 24 * 60 * 60;
+
+/** Simulates the day of `seed` for a new executive. Resolves with `{label, plan, error?}`. */
+const simulateDay = async ({ seed, company, server, mutation, countEvent, shouldKillServer }) => {
+    const label = `seed-${seed}`;
+    const createContext = name => ({ random: createRandom(`${label}/${name}`), countEvent });
+    const { employeeCode, initialPassword } = await company.admin.api.post("/users", {
+        employeeCode: `SE${seed}`,
+        name: label,
+        role: "SE",
+        supervisorId: company.head.id,
+        territoryIds: [company.territory.id],
+    });
+    const login = { identifier: employeeCode, password: initialPassword };
+    const plan = drawDayPlan({ ...company, ...createContext("plan"), label });
+    const network = await startFaultyNetwork({
+        ...createContext("network"),
+        server,
+        shouldKillServer,
+    });
+    const phone = createFaultyPhone({
+        ...createContext("storage"),
+        apiUrl: network.url,
+        wrapStorage: mutation.wrapStorage,
+    });
+    try {
+        await runWorkingDay({ ...createContext("user"), plan, login, phone, network, server });
+        return { label, plan };
+    } catch (error) {
+        return { label, plan, error };
+    } finally {
+        phone.stopApp();
+        network.stop();
+    }
+};
+
+/** Resolves with the violations of the days of `seeds`. */
+const simulateBatch = async ({ seeds, setupServer, ...context }) => {
+    const company = await createCompany(setupServer);
+    const remainingSeeds = [...seeds];
+    const days = [];
+    const runPhone = async () => {
+        while (remainingSeeds.length > 0) {
+            const seed = remainingSeeds.shift();
+            const shouldKillServer = seed === seeds[Math.floor(seeds.length / 2)];
+            days.push(await simulateDay({ ...context, seed, company, shouldKillServer }));
+        }
+    };
+    await Promise.all(Array.from({ length: PHONE_COUNT }, runPhone));
+
+    const completedDays = days.filter(({ error }) => !error);
+    for (const row of completedDays.flatMap(({ plan }) => plan.expectedRows)) {
+        context.countEvent(`${row.split(" ")[0]}Records`);
+    }
+    return [
+        ...days
+            .filter(({ error }) => error)
+            .map(({ label, error }) => ({ label, type: "aborted", detail: error.message })),
+        ...(await findRowViolations(setupServer, completedDays)),
+    ];
+};
+
+/**
+ * Simulates `dayCount` working days, one for each seed from `firstSeed`. Resolves with the
+ * `violations` (`{label, type, detail}`) and the `eventCounts` of faults, steps and records.
+ * `onProgress(finishedDayCount, violations)` is called after each batch.
+ */
+export const runSimulation = async ({ dayCount, firstSeed, mutationName = "none", onProgress }) => {
+    const mutation = MUTATIONS[mutationName];
+    const violations = [];
+    const eventCounts = {};
+    const countEvent = (name, count = 1) => {
+        eventCounts[name] = (eventCounts[name] ?? 0) + count;
+    };
+
+    // The phones use a second process on the same database, so that a kill spares the set-up.
+    const setupServer = await startServer({
+        environment: {
+            COMPANY_TIME_ZONE: getMiddayTimeZone(),
+            ACCESS_TOKEN_LIFETIME_SECONDS: String(SETUP_TOKEN_LIFETIME_SECONDS),
+        },
+    });
+    let server = null;
+    try {
+        server = await startKillableServer({ ...mutation, environment: setupServer.environment });
+        for (let offset = 0; offset < dayCount; offset += BATCH_DAY_COUNT) {
+            const length = Math.min(BATCH_DAY_COUNT, dayCount - offset);
+            const seeds = Array.from({ length }, (_, index) => firstSeed + offset + index);
+            const batch = { seeds, setupServer, server, mutation, countEvent };
+            violations.push(...(await simulateBatch(batch)));
+            onProgress?.(offset + length, violations);
+        }
+    } finally {
+        await Promise.allSettled([server?.stop()]);
+        await setupServer.stop();
+    }
+    return { violations, eventCounts };
+};
