@@ -1,6 +1,8 @@
-import { ApiError } from "./errors";
+import { ApiError, isRefusal } from "./errors";
 
 export const getRefreshTokenName = userId => `refreshToken.${userId}`;
+
+const createRefreshError = message => new ApiError(401, { code: "invalid_refresh_token", message });
 
 /** Holds one user's access token in memory, and renews it with the stored refresh token. */
 export const createAccessTokens = ({ httpClient, secureStorage, userId, initialAccessToken }) => {
@@ -11,12 +13,12 @@ export const createAccessTokens = ({ httpClient, secureStorage, userId, initialA
     const requestTokens = async () => {
         const refreshToken = await secureStorage.getSecret(secretName);
         if (refreshToken === null) {
-            throw new ApiError(401, {
-                code: "invalid_refresh_token",
-                message: `no refresh token is stored for user_id=${userId}`,
-            });
+            throw createRefreshError(`no refresh token is stored for user_id=${userId}`);
         }
-        const tokens = await httpClient.post("/auth/refresh", { refreshToken });
+        const tokens = await httpClient.post("/auth/refresh", { refreshToken }).catch(error => {
+            // Passed on unchanged, this refusal would fail the queued write that awaits the token.
+            throw isRefusal(error) ? createRefreshError(error.message) : error;
+        });
         accessToken = tokens.accessToken;
         await secureStorage.setSecret(secretName, tokens.refreshToken);
         return accessToken;

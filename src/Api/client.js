@@ -66,7 +66,8 @@ export const createApiClient = ({
                     throw new NetworkError(`download of ${path} failed`, { cause });
                 });
             const message = `download of ${path} answered status=${reply.statusCode}`;
-            if (!hasApiHeader(reply.headers)) {
+            // A download cannot be aborted, so one that outlasts the sign-out deletes its own file.
+            if (!hasApiHeader(reply.headers) || abortController.signal.aborted) {
                 await fileSystem.removeFile(area, name);
                 throw new NetworkError(message);
             }

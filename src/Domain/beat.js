@@ -13,11 +13,11 @@ export const findPlanInForce = (plans, date) => {
     );
 };
 
-const getStopStatus = (visit, skip) => {
-    if (visit && isCounted(visit)) {
+const getStopStatus = (visits, skips) => {
+    if (visits.some(isCounted)) {
         return "VISITED";
     }
-    return skip && isCounted(skip) ? "SKIPPED" : "PENDING";
+    return skips.some(isCounted) ? "SKIPPED" : "PENDING";
 };
 
 /** Stops that `preferredCustomerIds` omits, because the plan gained them later, go last. */
@@ -43,13 +43,15 @@ export const buildBeat = ({
 }) => {
     const buildStop = ({ id, customerId }) => {
         const isOfStop = record => record.date === date && record.customerId === customerId;
-        const visit = records.visits.filter(isOfStop).at(-1);
-        const skip = records.stopSkips.filter(isOfStop).at(-1);
+        const visits = records.visits.filter(isOfStop);
+        const skips = records.stopSkips.filter(isOfStop);
+        const visit = visits.at(-1);
+        const skip = skips.at(-1);
         const orders = records.orders.filter(isOfStop);
         return {
             id,
             customer: customersById.get(customerId),
-            status: getStopStatus(visit, skip),
+            status: getStopStatus(visits, skips),
             visit,
             skip,
             orders: orders.filter(isPlacedOrder),

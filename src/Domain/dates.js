@@ -35,8 +35,6 @@ export const getWeekday = date => moment(date).isoWeekday();
 export const getWeekDates = date =>
     Array.from({ length: 7 }, (_, index) => addDays(date, index + 1 - getWeekday(date)));
 
-/** Returns the first 23:59 at or after `startAt`, in milliseconds since the epoch. */
-export const getAutoCloseTime = startAt => {
-    const closeTime = moment(startAt).set({ hour: 23, minute: 59, second: 0, millisecond: 0 });
-    return (closeTime.isBefore(startAt) ? closeTime.add(1, "day") : closeTime).valueOf();
-};
+/** Returns 23:59 on the date of `startAt`, in milliseconds since the epoch. */
+export const getAutoCloseTime = startAt =>
+    moment(startAt).set({ hour: 23, minute: 59, second: 0, millisecond: 0 }).valueOf();

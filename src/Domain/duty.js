@@ -16,7 +16,7 @@ export const findOpenVisit = (visits, session) =>
 
 /** Returns the report in force on `date`, or null. A visit supersedes a non-visit report. */
 export const findReportInForce = (reports, visits, date) => {
-    const hasVisits = visits.some(visit => visit.date === date);
+    const hasVisits = visits.some(visit => visit.date === date && isCounted(visit));
     const isSuperseded = report =>
         report.isSuperseded || (report.kind === "NON_VISIT" && hasVisits);
     return (

@@ -11,16 +11,26 @@ export const dependsOnFailedEntry = (entry, getEntry) =>
         .some(other => other.status === "FAILED" || dependsOnFailedEntry(other, getEntry));
 
 /**
- * Returns true when `entry` has to wait for another entry. It does not wait for an `after` entry
- * whose own record was refused: a visit that the server never opened needs no check-out.
+ * A visit that the server never opened needs no check-out. When the `after` entry's own record was
+ * refused, `entry` therefore waits only for whatever that record had to follow.
  */
-export const isBlocked = (entry, getEntry) => {
+const hasUnsentPredecessor = (entry, getEntry) => {
     const previousEntry = getEntry(entry.after);
+    if (!isUnsent(previousEntry)) {
+        return false;
+    }
     return (
-        entry.dependsOn.map(getEntry).some(isUnsent) ||
-        (isUnsent(previousEntry) && !dependsOnFailedEntry(previousEntry, getEntry))
+        !dependsOnFailedEntry(previousEntry, getEntry) ||
+        previousEntry.dependsOn
+            .map(getEntry)
+            .filter(isUnsent)
+            .some(other => hasUnsentPredecessor(other, getEntry))
     );
 };
+
+/** Returns true when `entry` has to wait for another entry. */
+export const isBlocked = (entry, getEntry) =>
+    entry.dependsOn.map(getEntry).some(isUnsent) || hasUnsentPredecessor(entry, getEntry);
 
 /** Returns the unsent `entries` that refer to `entryId`, directly or through other entries. */
 export const findDependants = (entryId, entries) => {

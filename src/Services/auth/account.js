@@ -69,15 +69,10 @@ export const openAccount = async ({ platform, profile, accessToken, onAccessRevo
     return { ...account, scheduler };
 };
 
-/** Stops the account's work and deletes its cached data. The upload queues stay in storage. */
+/** Stops the account's work. Once this resolves, it writes nothing more to its cache or drafts. */
 export const closeAccount = async account => {
-    const { fileSystem } = account.platform;
     account.api.cancelRequests();
     await account.scheduler.stop();
+    await account.drafts.close();
     account.queryClient.clear();
-    await Promise.all([account.cache.clear(), account.drafts.clear()]);
-    for (const area of ["cache", "documents"]) {
-        const names = await fileSystem.listFiles(area);
-        await Promise.all(names.map(name => fileSystem.removeFile(area, name)));
-    }
 };

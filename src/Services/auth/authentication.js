@@ -6,7 +6,7 @@ import { createJsonStorage } from "../storage/jsonStorage";
 import { createSerialExecutor } from "../storage/serialExecutor";
 import { ensureStorageFormat } from "../storage/storageFormat";
 import { closeAccount, openAccount } from "./account";
-import { countStoredUploads } from "./userStorage";
+import { clearUserData, countStoredUploads } from "./userStorage";
 
 const PROFILE_KEY = "signedInProfile";
 const LAST_USER_KEY = "lastUser";
@@ -46,7 +46,15 @@ export const createAuthentication = platform => {
         const signOutNotice = revocationCode ? { code: revocationCode, unsentCount } : null;
         store.setState({ status: "SIGNED_OUT", account: null, signOutNotice });
         await closeAccount(account);
-        await secureStorage.removeSecret(getRefreshTokenName(userId));
+        await clearUserData(platform, userId);
+    };
+
+    /** Completes a sign-out that the end of the process or a storage error has interrupted. */
+    const clearLastUserData = async () => {
+        const lastUser = await appStorage.read(LAST_USER_KEY);
+        if (lastUser !== null) {
+            await clearUserData(platform, lastUser.id);
+        }
     };
 
     const revokeAccount = (account, code) =>
@@ -76,7 +84,13 @@ export const createAuthentication = platform => {
             try {
                 await ensureStorageFormat(appStorage);
                 const profile = await appStorage.read(PROFILE_KEY);
-                await (profile ? startAccount(profile) : store.setState({ status: "SIGNED_OUT" }));
+                if (profile) {
+                    await startAccount(profile);
+                } else {
+                    store.setState({ status: "SIGNED_OUT" });
+                    // The next sign-in repeats this, and reports a failure.
+                    await clearLastUserData().catch(() => {});
+                }
             } catch (error) {
                 store.setState({ status: "RESTORE_FAILED", error });
             }
@@ -106,6 +120,7 @@ export const createAuthentication = platform => {
                 password,
             );
             const { id, employeeCode, email } = profile.user;
+            await clearLastUserData();
             await secureStorage.setSecret(getRefreshTokenName(id), refreshToken);
             await appStorage.writeMany({
                 [PROFILE_KEY]: profile,

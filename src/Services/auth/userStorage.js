@@ -1,3 +1,4 @@
+import { getRefreshTokenName } from "../../Api/accessTokens";
 import { isUnsent } from "../../Domain/uploadDependencies";
 import { createJsonStorage } from "../storage/jsonStorage";
 
@@ -10,6 +11,17 @@ export const createUserStorage = (keyValueStorage, userId) => {
         writes: createArea("writes"),
         pings: createArea("pings"),
     };
+};
+
+/** Deletes all that a sign-out does not keep. The upload queues and their files stay. */
+export const clearUserData = async ({ keyValueStorage, fileSystem, secureStorage }, userId) => {
+    const { cache, drafts } = createUserStorage(keyValueStorage, userId);
+    await Promise.all([cache.clear(), drafts.clear()]);
+    for (const area of ["cache", "documents"]) {
+        const names = await fileSystem.listFiles(area);
+        await Promise.all(names.map(name => fileSystem.removeFile(area, name)));
+    }
+    await secureStorage.removeSecret(getRefreshTokenName(userId));
 };
 
 /** Counts the uploads as the Uploads screen lists them: all waiting pings are one upload. */

@@ -3,6 +3,7 @@ import { AppError } from "../../Api/errors";
 import { MAX_CLOCK_SKEW_MS } from "../../Config/constants";
 import { getNowIso, getToday, toDate } from "../../Domain/dates";
 import { isSessionOpen } from "../../Domain/duty";
+import { serializeCalls } from "../storage/serialExecutor";
 
 /** The draft that names the session which this phone started. */
 export const OWN_SESSION_KEY = "dutySessionId";
@@ -53,6 +54,9 @@ export const createDuty = ({ platform, api, records, drafts, uploadQueue, tracke
             return;
         }
         const body = { id: createId(), startAt: getNowIso() };
+        if (!isSessionOpen(body, Date.now())) {
+            throw new AppError("day_closed", `startAt=${body.startAt} is after the 23:59 close`);
+        }
         await drafts.save(OWN_SESSION_KEY, body.id);
         await uploadQueue.enqueue({
             kind: "dutyStart",
@@ -102,5 +106,5 @@ export const createDuty = ({ platform, api, records, drafts, uploadQueue, tracke
         await tracker.updateTracking();
     };
 
-    return { startDay, endDay, submitReport };
+    return { startDay: serializeCalls(startDay), endDay, submitReport };
 };

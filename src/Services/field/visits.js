@@ -4,6 +4,7 @@ import { getNowIso, getToday, toDate } from "../../Domain/dates";
 import { findOpenVisit } from "../../Domain/duty";
 import { findDistanceM } from "../../Domain/geo";
 import { isPlacedOrder } from "../../Domain/figures";
+import { serializeCalls } from "../storage/serialExecutor";
 
 /** The draft that holds `{visitId, text}`, the open visit's discussion note. */
 export const DISCUSSION_KEY = "discussion";
@@ -102,7 +103,7 @@ export const createVisits = ({ records, drafts, uploadQueue, getActiveSession })
         hasOrder,
         getDiscussion,
         saveDiscussion,
-        checkIn,
+        checkIn: serializeCalls(checkIn),
         createCheckOutWrites,
         checkOut,
         skipStop,

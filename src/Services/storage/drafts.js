@@ -12,18 +12,23 @@ export const openDrafts = async storage => {
         Object.fromEntries(keys.map((key, index) => [key, values[index]])),
     );
     const runSerially = createSerialExecutor();
+    let isClosed = false;
 
     return {
         store,
         get: key => store.getState()[key],
         save: (key, value) => {
             store.setState({ [key]: value });
-            return runSerially(() => storage.writeMany({ [key]: value }));
+            return runSerially(() => (isClosed ? undefined : storage.writeMany({ [key]: value })));
         },
         remove: key => {
             store.setState({ [key]: undefined });
             return runSerially(() => storage.removeMany([key]));
         },
-        clear: () => runSerially(storage.clear),
+        /** Waits for the writes in progress. A screen that saves while it unmounts stores nothing. */
+        close: () =>
+            runSerially(() => {
+                isClosed = true;
+            }),
     };
 };

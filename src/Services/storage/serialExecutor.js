@@ -7,3 +7,9 @@ export const createSerialExecutor = () => {
         return result;
     };
 };
+
+/** Returns `action` with its calls run one at a time, so that each sees the previous one's write. */
+export const serializeCalls = action => {
+    const runSerially = createSerialExecutor();
+    return (...args) => runSerially(() => action(...args));
+};

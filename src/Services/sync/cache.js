@@ -88,6 +88,5 @@ export const openCache = async storage => {
         getSince: () => partStorage.getMetadata().since,
         loadDeferredCollections: () => runSerially(() => loadParts(isDeferred)),
         storeReply,
-        clear: () => runSerially(storage.clear),
     };
 };

@@ -31,10 +31,13 @@ export const createPositionSource = location => {
             listeners.size > 0 ? location.watchPosition(publishPosition, publishError) : null;
     };
 
-    /** `listener` is `{onPosition, onError?}`. Returns an unsubscribe function. */
-    const subscribe = listener => {
+    /**
+     * `listener` is `{onPosition, onError?}`. `shouldReplaceWatcher` also restarts a watcher that
+     * other listeners have kept open. Returns an unsubscribe function.
+     */
+    const subscribe = (listener, { shouldReplaceWatcher = false } = {}) => {
         listeners.add(listener);
-        if (listeners.size === 1) {
+        if (listeners.size === 1 || shouldReplaceWatcher) {
             updateWatcher();
         }
         return () => {

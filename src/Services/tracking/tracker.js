@@ -50,7 +50,7 @@ export const createTracker = ({
             lng,
             accuracyM,
             at: new Date(timestamp).toISOString(),
-            battery: await battery.getLevelPercent(),
+            battery: await battery.getLevelPercent().catch(() => null),
             mocked,
         });
         store.setState({ lastPing: position, error: null });
@@ -65,7 +65,7 @@ export const createTracker = ({
     };
 
     const startWatching = async () => {
-        unsubscribe ??= positionSource.subscribe(positionListener);
+        unsubscribe ??= positionSource.subscribe(positionListener, { shouldReplaceWatcher: true });
         await backgroundTask.start(DUTY_NOTIFICATION);
     };
 

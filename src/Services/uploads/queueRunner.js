@@ -1,16 +1,11 @@
 import { isRefusal } from "../../Api/errors";
-import { MINUTE_MS, SECOND_MS } from "../../Config/constants";
+import { computeBackoffMs } from "../../Domain/backoff";
 
-const INITIAL_BACKOFF_MS = SECOND_MS;
-const MAX_BACKOFF_MS = MINUTE_MS;
 /** After this many failures while the API is healthy, an entry stops blocking later entries. */
 const MAX_BLOCKING_FAILURE_COUNT = 5;
 
 /** Returns a deadline on the monotonic clock, which a change of the phone's time does not move. */
-const computeRetryTime = failureCount => {
-    const backoffMs = Math.min(INITIAL_BACKOFF_MS * 2 ** (failureCount - 1), MAX_BACKOFF_MS);
-    return performance.now() + backoffMs * (0.5 + Math.random() / 2);
-};
+const computeRetryTime = failureCount => performance.now() + computeBackoffMs(failureCount);
 
 /**
  * Sends the entries of `entryStore`, one request at a time, and retries without limit.
@@ -30,17 +25,15 @@ export const createQueueRunner = ({ entryStore, api, selectBatch, sendBatch, onI
     const isDue = ({ id, status }) =>
         status === "PENDING" && (entryFailures.get(id)?.retryTime ?? 0) <= performance.now();
 
-    const scheduleRetry = async entry => {
+    /** Defers `batch` alone once it has failed often enough, and until then the whole queue. */
+    const scheduleRetry = async batch => {
         const isApiHealthy = (await api.fetchHealth()) !== null;
         const failureCount =
-            (entryFailures.get(entry.id)?.failureCount ?? 0) + Number(isApiHealthy);
-        if (isApiHealthy && failureCount >= MAX_BLOCKING_FAILURE_COUNT) {
-            entryFailures.set(entry.id, {
-                failureCount,
-                retryTime: computeRetryTime(failureCount),
-            });
-        } else {
-            entryFailures.set(entry.id, { failureCount, retryTime: 0 });
+            (entryFailures.get(batch[0].id)?.failureCount ?? 0) + Number(isApiHealthy);
+        const isBlocking = !isApiHealthy || failureCount < MAX_BLOCKING_FAILURE_COUNT;
+        const retryTime = isBlocking ? 0 : computeRetryTime(failureCount);
+        batch.forEach(({ id }) => entryFailures.set(id, { failureCount, retryTime }));
+        if (isBlocking) {
             queueRetryTime = computeRetryTime(++queueFailureCount);
         }
     };
@@ -50,7 +43,7 @@ export const createQueueRunner = ({ entryStore, api, selectBatch, sendBatch, onI
             await sendBatch(batch);
         } catch (error) {
             if (!isRefusal(error)) {
-                await scheduleRetry(batch[0]);
+                await scheduleRetry(batch);
                 return;
             }
             const { code, message, fields } = error;
@@ -59,7 +52,7 @@ export const createQueueRunner = ({ entryStore, api, selectBatch, sendBatch, onI
                 { status: "FAILED", error: { code, message, fields } },
             );
         }
-        entryFailures.delete(batch[0].id);
+        batch.forEach(({ id }) => entryFailures.delete(id));
         queueFailureCount = 0;
     };
 
