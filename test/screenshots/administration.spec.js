@@ -28,14 +28,15 @@ test("lists of a running company", async ({ demo, openApp }) => {
     await page.getByRole("searchbox").fill("zzz");
     await captureWithText(page, "No customers match", "list-no-match");
     await pressButton(page, "Show all");
+    await page.preview.setNetworkMode("slow");
+    await page.getByRole("radio", { name: "Inactive" }).click();
+    await captureScreen(page, "admin-list-loading");
+    await page.getByRole("radio", { name: "All" }).click();
     await expect(getVisibleText(page, /^[\d,]+ customers$/)).toBeVisible();
     await page.preview.setNetworkMode("offline");
     await captureWithText(page, /You're offline/, "list-offline");
     await page.getByRole("radio", { name: "No pin" }).click();
     await captureWithText(page, "Couldn't load this", "list-error");
-    await page.preview.setNetworkMode("slow");
-    await page.getByRole("radio", { name: "Inactive" }).click();
-    await captureScreen(page, "admin-list-loading");
 });
 
 test("an empty company", async ({ emptyServer, openApp }) => {
@@ -49,6 +50,8 @@ test("an empty company", async ({ emptyServer, openApp }) => {
     await captureWithText(page, "Enter a unit.", "item-form-errors");
     await pressButton(page, "Add one");
     await captureWithText(page, "No categories yet", "categories-empty");
+    await pressButton(page, "Add category");
+    await captureWithText(page, "New category", "category-form");
 
     await page.reload();
     await pressButton(page, "Territories");

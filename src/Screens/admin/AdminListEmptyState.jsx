@@ -14,7 +14,7 @@ const AdminListEmptyState = ({ resource, isFiltered, onClearFilters }) => {
         <EmptyState
             icon="search"
             title={`No ${resource.name} match`}
-            message="Check the spelling or try fewer letters."
+            message="Try a different search, or show them all."
             action={{ label: "Show all", variant: "outline", onPress: onClearFilters }}
         />
     ) : (

@@ -16,14 +16,14 @@ import PinCard from "./PinCard";
 import PrerequisiteBanner from "./PrerequisiteBanner";
 import RecordLoader from "./RecordLoader";
 import { RESOURCES } from "./resources";
-import useRecordForm from "./useRecordForm";
+import useAdminForm from "./useAdminForm";
 import { useTreeOptions } from "./useTree";
 
 const TYPE_OPTIONS = toOptions(CUSTOMER_TYPE_LABELS);
 
 const CustomerForm = ({ customer }) => {
     const territoryOptions = useTreeOptions("territories");
-    const { control, submitForm } = useRecordForm({
+    const { control, submitForm } = useAdminForm({
         resource: RESOURCES.customers,
         record: customer,
         schema: CUSTOMER_SCHEMA,

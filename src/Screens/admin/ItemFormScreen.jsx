@@ -10,7 +10,7 @@ import { CodeField, NameField } from "./IdentityFields";
 import PrerequisiteBanner from "./PrerequisiteBanner";
 import RecordLoader from "./RecordLoader";
 import { RESOURCES } from "./resources";
-import useRecordForm from "./useRecordForm";
+import useAdminForm from "./useAdminForm";
 import { useTreeOptions } from "./useTree";
 
 const isSubCategory = category => category.parentId !== null;
@@ -18,7 +18,7 @@ const isSubCategory = category => category.parentId !== null;
 const ItemForm = ({ item }) => {
     const { company } = useProfile();
     const subCategoryOptions = useTreeOptions("categories", isSubCategory);
-    const { control, submitForm } = useRecordForm({
+    const { control, submitForm } = useAdminForm({
         resource: RESOURCES.items,
         record: item,
         schema: ITEM_SCHEMA,
@@ -29,7 +29,7 @@ const ItemForm = ({ item }) => {
         <AdminFormFrame noun="item" record={item} onSubmit={submitForm}>
             {subCategoryOptions.length === 0 && (
                 <PrerequisiteBanner
-                    message="Every item needs a sub-category."
+                    message="Every item belongs to a sub-category, such as Tea."
                     route="AdminCategories"
                 />
             )}

@@ -61,7 +61,6 @@ const TreeListScreen = ({ resource, childNoun, maxDepth = Infinity, describeNode
                 icon={depth === 0 ? resource.icon : undefined}
                 leading={<Indent depth={depth} />}
                 action={depth < maxDepth && addButton}
-                hasChevron={false}
                 onPress={() => openForm({ [resource.idParameter]: node.id })}
             />
         );

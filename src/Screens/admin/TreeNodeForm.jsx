@@ -6,12 +6,12 @@ import { createNodeSchema, toNodeValues } from "../../Domain/adminForms/treeNode
 import { useRecords } from "../../Stores/useRecords";
 import AdminFormFrame from "./AdminFormFrame";
 import { NameField } from "./IdentityFields";
-import useRecordForm from "./useRecordForm";
+import useAdminForm from "./useAdminForm";
 
 /** The name and parent of a territory or category. `parentField` holds `SelectField` props. */
 const TreeNodeForm = ({ resource, node, childNoun = resource.noun, parentField }) => {
     const { params } = useRoute();
-    const { control, submitForm } = useRecordForm({
+    const { control, submitForm } = useAdminForm({
         resource,
         record: node,
         schema: createNodeSchema(useRecords(resource.name), node),

@@ -18,12 +18,12 @@ import { RESOURCES } from "./resources";
 import SuccessorField from "./SuccessorField";
 import SupervisorField from "./SupervisorField";
 import UserAccessCard from "./UserAccessCard";
-import useRecordForm from "./useRecordForm";
+import useAdminForm from "./useAdminForm";
 import { useTreeOptions } from "./useTree";
 
 const ROLE_OPTIONS = toOptions(ROLE_LABELS);
 const ROLE_HINTS = {
-    SE: "Visits customers and takes orders in their own territories.",
+    SE: "Visits customers and takes orders.",
     HEAD: "Also plans, follows and approves leave for their team.",
     ADMIN: "Sees everything, and manages users, customers and items.",
 };
@@ -34,7 +34,7 @@ const UserForm = ({ user }) => {
     const territoryOptions = useTreeOptions("territories");
     const teamSize = useTeamSize(user?.id).data ?? 0;
     const [createdUser, setCreatedUser] = useState(null);
-    const { control, submitForm } = useRecordForm({
+    const { control, submitForm } = useAdminForm({
         resource: RESOURCES.users,
         record: user,
         schema: createUserSchema(teamSize),

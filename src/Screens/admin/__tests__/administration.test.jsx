@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { buildCustomer, buildItem, buildUser } from "../../../../test/helpers/factories";
 import { renderApp } from "../../../../test/helpers/renderApp";
 import { replyWithError } from "../../../../test/helpers/stubApi";
@@ -7,15 +7,24 @@ const HEAD = buildUser({ id: "head-1", name: "Ravi Menon", role: "HEAD", supervi
 const OTHER_HEAD = { id: "head-2", name: "Hema Nair", employeeCode: "H2", role: "HEAD" };
 
 const renderAsAdmin = options => renderApp({ user: { role: "ADMIN" }, ...options });
-const pressButton = async name => fireEvent.press(await screen.findByRole("button", { name }));
+
+// The asynchronous `act` covers the form's validation, which resolves after the event.
+const pressControl = async (role, name) => {
+    const control = await screen.findByRole(role, { name });
+    await act(async () => {
+        fireEvent.press(control);
+    });
+};
+const pressButton = name => pressControl("button", name);
 const enterText = async (label, text) =>
     fireEvent.changeText(await screen.findByLabelText(label), text);
 
-const waitForRequestBody = (stubApi, route) =>
-    waitFor(() => {
-        expect(stubApi.getRequests(route)).toHaveLength(1);
-        return stubApi.getRequests(route)[0].body;
-    });
+/** Waits for the save's confirmation and the sync after it, and returns the body sent to `route`. */
+const waitForSavedBody = async ({ account, stubApi }, route) => {
+    await screen.findByText(/ (saved|is disabled)$/);
+    await act(account.sync.waitUntilIdle);
+    return stubApi.getRequests(route)[0].body;
+};
 
 const renderCustomerForm = patchReply =>
     renderAsAdmin({
@@ -41,16 +50,16 @@ const renderHeadForm = () =>
 
 const chooseSuccessor = async () => {
     await pressButton(/^Who takes over the team/);
-    fireEvent.press(await screen.findByRole("radio", { name: /Hema Nair/ }));
+    await pressControl("radio", /Hema Nair/);
 };
 
 test("an edit sends only the changed fields", async () => {
-    const { stubApi } = await renderCustomerForm(buildCustomer());
+    const app = await renderCustomerForm(buildCustomer());
 
     await enterText("Phone", "98450 12345");
     await pressButton("Save customer");
 
-    expect(await waitForRequestBody(stubApi, "PATCH /customers/customer-1")).toEqual({
+    expect(await waitForSavedBody(app, "PATCH /customers/customer-1")).toEqual({
         phone: "98450 12345",
     });
 });
@@ -65,8 +74,17 @@ test("a duplicate code is reported at its field and the input stays", async () =
     expect(screen.getByLabelText("Customer code")).toHaveDisplayValue("C2");
 });
 
+test("leaving a form with unsaved input asks first", async () => {
+    await renderCustomerForm(buildCustomer());
+
+    await enterText("Phone", "98450 12345");
+    await pressButton("Back");
+
+    expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
+});
+
 test("disabling a head requires a successor", async () => {
-    const { stubApi } = await renderHeadForm();
+    const app = await renderHeadForm();
     await pressButton("Disable account");
     await screen.findByText(/^3 people report to Ravi Menon/);
 
@@ -75,20 +93,20 @@ test("disabling a head requires a successor", async () => {
     await chooseSuccessor();
     await pressButton("Disable");
 
-    expect(await waitForRequestBody(stubApi, "PATCH /users/head-1")).toEqual({
+    expect(await waitForSavedBody(app, "PATCH /users/head-1")).toEqual({
         active: false,
         successorId: "head-2",
     });
 });
 
 test("making a head an executive sends the successor", async () => {
-    const { stubApi } = await renderHeadForm();
+    const app = await renderHeadForm();
 
-    fireEvent.press(await screen.findByRole("radio", { name: "Sales executive" }));
+    await pressControl("radio", "Sales executive");
     await chooseSuccessor();
     await pressButton("Save user");
 
-    expect(await waitForRequestBody(stubApi, "PATCH /users/head-1")).toEqual({
+    expect(await waitForSavedBody(app, "PATCH /users/head-1")).toEqual({
         role: "SE",
         successorId: "head-2",
     });

@@ -13,7 +13,7 @@ import { ADMIN_MESSAGES } from "./errorMessages";
  * fields, so it keeps what someone else has changed meanwhile. After saving, the screen closes,
  * unless `onCreated(reply)` takes over for a new record.
  */
-const useRecordForm = ({
+const useAdminForm = ({
     resource,
     record,
     schema,
@@ -61,4 +61,4 @@ const useRecordForm = ({
     return { control, submitForm };
 };
 
-export default useRecordForm;
+export default useAdminForm;
