@@ -60,7 +60,7 @@ const LeaveListScreen = ({ navigation }) => {
                         <EmptyState
                             icon="calendar"
                             title="No leave requests yet"
-                            message="Request leave below. The decision will show here."
+                            message="Your requests and their decisions show here."
                         />
                     }
                 />

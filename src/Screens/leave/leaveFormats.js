@@ -2,9 +2,12 @@ import { formatCount, formatDate, joinDetails } from "../../Config/formatters";
 import { LEAVE_TYPE_LABELS } from "../../Config/labels";
 import { countDays } from "../../Domain/dates";
 
+// With no-break spaces, a long range wraps between its two dates.
+const formatUnbrokenDate = date => formatDate(date).replaceAll(" ", "\u00a0");
+
 /** "Mon 18 Jan", "Mon 18 Jan – Tue 19 Jan" */
 export const formatLeaveDates = ({ from, to }) =>
-    from === to ? formatDate(from) : `${formatDate(from)} – ${formatDate(to)}`;
+    from === to ? formatDate(from) : `${formatUnbrokenDate(from)} – ${formatUnbrokenDate(to)}`;
 
 /** "Casual leave · 2 days" */
 export const formatLeaveSummary = ({ type, from, to }) =>

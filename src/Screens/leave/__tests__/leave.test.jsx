@@ -22,7 +22,9 @@ const APPROVED_REQUEST = {
     decidedAt: "2027-01-11T05:00:00Z",
 };
 
-const pressButton = async name => fireEvent.press(await screen.findByRole("button", { name }));
+const pressButton = async name => {
+    fireEvent.press(await screen.findByRole("button", { name }));
+};
 
 const cancelRequest = async () => {
     await pressButton(/^Cancel request/);
