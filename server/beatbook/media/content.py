@@ -2,7 +2,7 @@
 
 from io import BytesIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image
 
 from beatbook.errors import ApiError, RuleViolationError
 
@@ -17,6 +17,16 @@ JPEG_QUALITY_PERCENT = 80
 PHOTO_FORMATS = ("JPEG", "PNG", "WEBP")
 # PDF readers look for the end-of-file marker within this distance from the end.
 PDF_TRAILER_BYTES = 1024
+# ImageOps.exif_transpose is not used: it also rewrites the other tags, and fails on malformed ones.
+ORIENTATION_TRANSPOSES = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 
 def check_size(content: bytes, max_bytes: int) -> None:
@@ -44,7 +54,9 @@ def _decode_photo(content: bytes) -> Image.Image:
         if image.width * image.height > MAX_PIXEL_COUNT:
             raise _create_pixel_count_error()
         image.thumbnail((MAX_PHOTO_SIZE_PX, MAX_PHOTO_SIZE_PX))
-        return ImageOps.exif_transpose(image).convert("RGBA")
+        transpose = ORIENTATION_TRANSPOSES.get(image.getexif().get(ExifTags.Base.Orientation, 1))
+        photo = image.convert("RGBA")
+    return photo if transpose is None else photo.transpose(transpose)
 
 
 def normalize_photo(content: bytes) -> bytes:
@@ -54,7 +66,7 @@ def normalize_photo(content: bytes) -> bytes:
         photo = _decode_photo(content)
     except Image.DecompressionBombError:
         raise _create_pixel_count_error() from None
-    except (OSError, SyntaxError, ValueError):
+    except (IndexError, OSError, SyntaxError, ValueError):
         raise RuleViolationError(
             "invalid_file", f"file is not a readable image in formats={','.join(PHOTO_FORMATS)}"
         ) from None

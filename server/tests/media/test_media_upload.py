@@ -1,10 +1,12 @@
 from io import BytesIO
+from random import Random
 from uuid import uuid4
 
 import pytest
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, ImageOps
 
-from beatbook.media.content import MAX_PDF_BYTES, MAX_PHOTO_BYTES
+from beatbook.errors import ApiError
+from beatbook.media.content import MAX_PDF_BYTES, MAX_PHOTO_BYTES, normalize_photo
 from beatbook.media.storage import get_media_path
 from tests.uploads import PDF_CONTENT, encode_image, post_media
 
@@ -54,6 +56,40 @@ def test_upload_applies_exif_rotation(executive_client):
     stored = store_and_download(executive_client, encode_image(size=(40, 30), exif=exif))
 
     assert Image.open(BytesIO(stored)).size == (30, 40)
+
+
+@pytest.mark.parametrize("orientation", range(1, 9))
+def test_normalize_photo_orients_as_pillow_does(orientation):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = orientation
+    source = Image.new("L", (32, 16))
+    source.paste(255, (0, 0, 8, 8))
+    content = BytesIO()
+    source.save(content, "PNG", exif=exif)
+
+    photo = Image.open(BytesIO(normalize_photo(content.getvalue())))
+
+    expected = ImageOps.exif_transpose(Image.open(content))
+    assert photo.convert("1", dither=Image.Dither.NONE).getbbox() == expected.getbbox()
+
+
+@pytest.mark.filterwarnings("ignore::UserWarning")
+def test_normalize_photo_accepts_or_refuses_corrupt_header():
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitude: (12.0, 58.0, 12.0)}
+    original = encode_image(exif=exif)
+    random = Random(1)
+    outcomes = set()
+
+    for index in range(200):
+        content = original[:index] + bytes([random.randrange(13)]) + original[index + 1 :]
+        try:
+            outcomes.add(Image.open(BytesIO(normalize_photo(content))).format)
+        except ApiError as error:
+            outcomes.add(error.code)
+
+    assert outcomes == {"JPEG", "invalid_file"}
 
 
 def test_upload_strips_metadata(executive_client):
