@@ -2,6 +2,7 @@ import { createCompany } from "../support/company";
 import { startServer } from "../support/server";
 import { getMiddayTimeZone } from "../helpers/middayTimeZone";
 import { drawDayPlan } from "./dayPlan";
+import { createExecutives, getLogin } from "./executives";
 import { startFaultyNetwork } from "./faultyNetwork";
 import { createFaultyPhone } from "./faultyPhone";
 import { startKillableServer } from "./killableServer";
@@ -10,24 +11,29 @@ import { createRandom } from "./random";
 import { findRowViolations } from "./storedRows";
 import { runWorkingDay } from "./workingDay";
 
-const PHONE_COUNT = 8;
+const PHONE_COUNT = 12;
 /** The days of a batch share a territory and one server kill, and are checked together. */
 const BATCH_DAY_COUNT = 50;
 const SETUP_TOKEN_LIFETIME_SECONDS = 24 * 60 * 60;
 
-/** Simulates the day of `seed` for a new executive. Resolves with `{label, plan, error?}`. */
-const simulateDay = async ({ seed, company, server, mutation, countEvent, shouldKillServer }) => {
-    const label = `seed-${seed}`;
+/** Keeps the outlets of earlier batches out of a batch's syncs. */
+const createTerritory = async ({ admin, addCustomer, customers }, name) => {
+    const territory = await admin.api.post("/territories", { name });
+    const copyCustomer = customer =>
+        addCustomer({
+            name: customer.name,
+            lat: customer.lat,
+            lng: customer.lng,
+            territoryId: territory.id,
+        });
+    return { territory, customers: await Promise.all(customers.map(copyCustomer)) };
+};
+
+/** Simulates the day of the executive `label`, which is also its seed. Resolves with `{label, plan, error?}`. */
+const simulateDay = async ({ label, market, server, mutation, countEvent, shouldKillServer }) => {
     const createContext = name => ({ random: createRandom(`${label}/${name}`), countEvent });
-    const { employeeCode, initialPassword } = await company.admin.api.post("/users", {
-        employeeCode: `SE${seed}`,
-        name: label,
-        role: "SE",
-        supervisorId: company.head.id,
-        territoryIds: [company.territory.id],
-    });
-    const login = { identifier: employeeCode, password: initialPassword };
-    const plan = drawDayPlan({ ...company, ...createContext("plan"), label });
+    const login = getLogin(label);
+    const plan = drawDayPlan({ ...market, ...createContext("plan"), label });
     const network = await startFaultyNetwork({
         ...createContext("network"),
         server,
@@ -49,16 +55,17 @@ const simulateDay = async ({ seed, company, server, mutation, countEvent, should
     }
 };
 
-/** Resolves with the violations of the days of `seeds`. */
-const simulateBatch = async ({ seeds, setupServer, ...context }) => {
-    const company = await createCompany(setupServer);
-    const remainingSeeds = [...seeds];
+/** Resolves with the violations of the days of `labels`. */
+const simulateBatch = async ({ labels, company, ...context }) => {
+    const market = { ...(await createTerritory(company, labels[0])), items: company.items };
+    await createExecutives(company.server, { labels, territory: market.territory });
+    const remainingLabels = [...labels];
     const days = [];
     const runPhone = async () => {
-        while (remainingSeeds.length > 0) {
-            const seed = remainingSeeds.shift();
-            const shouldKillServer = seed === seeds[Math.floor(seeds.length / 2)];
-            days.push(await simulateDay({ ...context, seed, company, shouldKillServer }));
+        while (remainingLabels.length > 0) {
+            const label = remainingLabels.shift();
+            const shouldKillServer = label === labels[Math.floor(labels.length / 2)];
+            days.push(await simulateDay({ ...context, label, market, shouldKillServer }));
         }
     };
     await Promise.all(Array.from({ length: PHONE_COUNT }, runPhone));
@@ -71,7 +78,7 @@ const simulateBatch = async ({ seeds, setupServer, ...context }) => {
         ...days
             .filter(({ error }) => error)
             .map(({ label, error }) => ({ label, type: "aborted", detail: error.message })),
-        ...(await findRowViolations(setupServer, completedDays)),
+        ...(await findRowViolations(company.server, completedDays)),
     ];
 };
 
@@ -98,10 +105,14 @@ export const runSimulation = async ({ dayCount, firstSeed, mutationName = "none"
     let server = null;
     try {
         server = await startKillableServer({ ...mutation, environment: setupServer.environment });
+        const company = await createCompany(setupServer);
         for (let offset = 0; offset < dayCount; offset += BATCH_DAY_COUNT) {
             const length = Math.min(BATCH_DAY_COUNT, dayCount - offset);
-            const seeds = Array.from({ length }, (_, index) => firstSeed + offset + index);
-            const batch = { seeds, setupServer, server, mutation, countEvent };
+            const labels = Array.from(
+                { length },
+                (_, index) => `seed-${firstSeed + offset + index}`,
+            );
+            const batch = { labels, company, server, mutation, countEvent };
             violations.push(...(await simulateBatch(batch)));
             onProgress?.(offset + length, violations);
         }
