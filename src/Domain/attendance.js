@@ -1,3 +1,4 @@
+import { getAutoCloseTime } from "./dates";
 import { isSessionOpen } from "./duty";
 import { isCounted } from "./records";
 
@@ -66,13 +67,21 @@ const getEndType = (session, isLastSession, now) => {
 /** Returns the day's events in time order, as `{key, type, at, session?, visit?, gap?}`. */
 export const buildTimeline = (day, now) => {
     const sessions = sortByTime(day.sessions, "startAt");
-    const events = [
-        ...sessions.map((session, index) => ({
+    const sessionEvents = sessions.flatMap((session, index) => [
+        {
             key: `start-${session.id}`,
             type: index === 0 ? "DAY_STARTED" : "DUTY_RESUMED",
             at: session.startAt,
             session,
-        })),
+        },
+        {
+            key: `end-${session.id}`,
+            type: getEndType(session, index === sessions.length - 1, now),
+            at: session.endAt ?? new Date(getAutoCloseTime(session.startAt)).toISOString(),
+            session,
+        },
+    ]);
+    const activityEvents = [
         ...numberVisits(day).map(visit => ({
             key: visit.id,
             type: "VISIT",
@@ -81,15 +90,9 @@ export const buildTimeline = (day, now) => {
         })),
         ...day.gaps.map(gap => ({ key: `gap-${gap.startAt}`, type: "GAP", at: gap.startAt, gap })),
     ];
-    const endEvents = sessions.map((session, index) => ({
-        key: `end-${session.id}`,
-        type: getEndType(session, index === sessions.length - 1, now),
-        at: session.endAt,
-        session,
-    }));
-    // The sort is stable, so a session's end precedes a start at the same instant.
-    return [
-        ...sortByTime([...endEvents.filter(({ at }) => at), ...events], "at"),
-        ...endEvents.filter(({ at }) => !at),
-    ];
+    // The sort is stable, so events at the same instant keep this order.
+    return sortByTime(
+        [...sessionEvents.slice(0, -1), ...activityEvents, ...sessionEvents.slice(-1)],
+        "at",
+    );
 };

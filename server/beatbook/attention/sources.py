@@ -79,7 +79,11 @@ def _select_visit_flags(start_date: dt.date, end_date: dt.date) -> AnySelect:
             reason=Visit.off_site_reason,
         )
         .select_from(Visit)
-        .where(build_period_filter(Visit, start_date, end_date), flag.not_in(SESSION_FLAGS))
+        .where(
+            build_period_filter(Visit, start_date, end_date),
+            Visit.flags != [],
+            flag.not_in(SESSION_FLAGS),
+        )
     )
 
 
@@ -111,11 +115,13 @@ def _select_sessions(
 
 def _select_skewed_visit_sessions(start_date: dt.date, end_date: dt.date) -> AnySelect:
     """Selects the sessions whose clock was right at their start and wrong at a check-in."""
-    skewed_visit_sessions = select(Visit.session_id).where(
-        build_period_filter(Visit, start_date, end_date), Visit.flags.contains([Flag.CLOCK_SKEW])
+    visit_count = (
+        select(func.count())
+        .where(Visit.session_id == DutySession.id, Visit.flags.contains([Flag.CLOCK_SKEW]))
+        .scalar_subquery()
     )
     return _select_sessions(start_date, end_date, kind=Flag.CLOCK_SKEW).where(
-        DutySession.id.in_(skewed_visit_sessions), ~DutySession.flags.contains([Flag.CLOCK_SKEW])
+        visit_count > 0, ~DutySession.flags.contains([Flag.CLOCK_SKEW])
     )
 
 

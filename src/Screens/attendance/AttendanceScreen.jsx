@@ -8,7 +8,7 @@ import Screen from "../../Components/Screen";
 import WeekStrip from "../../Components/WeekStrip";
 import { formatDate, formatDateRange, formatMonth, joinDetails } from "../../Config/formatters";
 import { LEAVE_TYPE_LABELS } from "../../Config/labels";
-import { toDate } from "../../Domain/dates";
+import { addDays, toDate } from "../../Domain/dates";
 import { usePlatform } from "../../Stores/PlatformContext";
 import { useNow } from "../../Stores/useNow";
 import { useRecord } from "../../Stores/useRecords";
@@ -20,7 +20,7 @@ import { useDay } from "./useDay";
 const describeLeave = ({ type, from, to }) =>
     `${LEAVE_TYPE_LABELS[type]} leave, ${formatDateRange(from, to)}`;
 
-const DayWithoutDuty = ({ day, isToday }) =>
+const DayWithoutDuty = ({ day, isToday, onShowPreviousDay }) =>
     day.leave ? (
         <EmptyState icon="sun" tone="violet" title="On leave" message={describeLeave(day.leave)} />
     ) : (
@@ -28,6 +28,7 @@ const DayWithoutDuty = ({ day, isToday }) =>
             icon="calendar"
             title={isToday ? "The day hasn't been started." : `No duty on ${formatDate(day.date)}.`}
             message="Hours, route and visits appear here for each day on duty."
+            action={{ label: "Previous day", variant: "outline", onPress: onShowPreviousDay }}
         />
     );
 
@@ -69,11 +70,7 @@ const AttendanceScreen = ({ route }) => {
             banner={
                 <OfflineBanner
                     query={query}
-                    message={
-                        isPhoneCopy
-                            ? "You're offline. The route and distance need a connection."
-                            : undefined
-                    }
+                    message={isPhoneCopy ? "Offline. The route needs a connection." : undefined}
                 />
             }
             onRefresh={query.refetch}
@@ -83,7 +80,11 @@ const AttendanceScreen = ({ route }) => {
                     {day.sessions.length + day.visits.length > 0 ? (
                         <DayOnDuty day={day} now={now} />
                     ) : (
-                        <DayWithoutDuty day={day} isToday={date === today} />
+                        <DayWithoutDuty
+                            day={day}
+                            isToday={date === today}
+                            onShowPreviousDay={() => setDate(addDays(date, -1))}
+                        />
                     )}
                     <DayRecords day={day} />
                 </>

@@ -12,7 +12,7 @@ const describeKinds = kinds => {
         .slice(0, MAX_KIND_COUNT)
         .map(({ kind, count }) => formatCount(count, ATTENTION_KINDS[kind].noun))
         .join(", ");
-    return kinds.length > MAX_KIND_COUNT ? `${counts} and more` : counts;
+    return kinds.length > MAX_KIND_COUNT ? `${counts}…` : counts;
 };
 
 /** Links to the unreviewed exceptions. Renders nothing when there are none. */

@@ -34,7 +34,7 @@ const AttentionRow = ({ item, onOpen, onToggleReview }) => {
             action={
                 !item.reviewedAt && (
                     <IconButton
-                        icon="check-circle"
+                        icon="check"
                         color="primary"
                         label={`Mark reviewed: ${title}, ${overline}`}
                         isDisabled={!isOnline}

@@ -19,14 +19,14 @@ export const ATTENTION_KINDS = {
         explanation: "The phone found no position at check-in. This is common indoors.",
     },
     MOCKED_LOCATION: {
-        title: "Simulated location at check-in",
+        title: "Simulated location",
         noun: "simulated check-in location",
         icon: "crosshair",
         tone: "red",
         explanation: "The phone reported that an app, not its GPS, supplied this position.",
     },
     MOCKED_ROUTE: {
-        title: "Simulated locations on the route",
+        title: "Route partly simulated",
         noun: "partly simulated route",
         icon: "crosshair",
         tone: "red",
@@ -126,7 +126,7 @@ export const ATTENTION_KINDS = {
 /** Returns the one measured fact that a row shows, or null. */
 export const describeMeasurement = ({ kind, distanceM, mockedPingCount }) => {
     if (kind === "OFF_SITE") {
-        return `${formatDistance(distanceM)} from the shop`;
+        return `${formatDistance(distanceM)} away`;
     }
     return kind === "MOCKED_ROUTE" ? formatCount(mockedPingCount, "position") : null;
 };

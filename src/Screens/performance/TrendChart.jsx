@@ -12,13 +12,15 @@ import {
 import { colors, spacing } from "../../Config/theme";
 import { parseMoney } from "../../Domain/money";
 
-const CHART_HEIGHT = 128;
+const CHART_HEIGHT = 148;
 const BAR_RADIUS = 5;
 /** A day without orders keeps a thin bar, so that it reads as zero and not as missing. */
 const MIN_BAR_HEIGHT = 2;
 const CHART_THEME = { background: colors.transparent, plotBackground: colors.transparent };
-/** The chart pads its plot by these amounts even when it has no axis labels. */
-const PLOT_PADDING = { top: 18, right: 14, bottom: 12, left: 10 };
+/** The chart pads its plot by these amounts when its axis labels are empty. */
+const PLOT_PADDING = { top: 18, right: 14, bottom: 34, left: 10 };
+
+const formatEmptyLabel = () => "";
 
 /** Order value per day up to `today`. The last day is highlighted until another is tapped. */
 const TrendChart = ({ trend, today }) => {
@@ -61,6 +63,7 @@ const TrendChart = ({ trend, today }) => {
                         showHorizontalGridLines={false}
                         showXAxisLabels={false}
                         showYAxisLabels={false}
+                        formatYLabel={formatEmptyLabel}
                         tooltip={false}
                         selectionAnimation={false}
                         interaction={{

@@ -1,21 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import Avatar from "../../Components/Avatar";
 import Button from "../../Components/Button";
 import ButtonRow from "../../Components/ButtonRow";
 import Divider from "../../Components/Divider";
 import IconButton from "../../Components/IconButton";
-import ListRow from "../../Components/ListRow";
 import QueryState from "../../Components/QueryState";
 import SectionTitle from "../../Components/SectionTitle";
 import StatRow from "../../Components/StatRow";
-import StatusChip from "../../Components/StatusChip";
-import { formatCoordinates, formatKilometres, joinDetails } from "../../Config/formatters";
+import { formatKilometres } from "../../Config/formatters";
 import { spacing } from "../../Config/theme";
 import DayTimeline from "../attendance/DayTimeline";
 import { renderOrderRows } from "../attendance/DayRecords";
-import { buildDayStats, describeLastUpdate, getAvatarTone, getStatusChip } from "./memberStatus";
+import { buildDayStats } from "./memberStatus";
+import RosterRow from "./RosterRow";
 
 const MemberDay = ({ day, now }) => (
     <>
@@ -45,16 +43,12 @@ const MemberPanel = ({ member, dayQuery, now, hasCoordinates, onClose }) => {
             tabIndex={0}
             contentContainerStyle={[styles.content, { paddingBottom: spacing.lg + insets.bottom }]}
         >
-            <ListRow
-                leading={<Avatar name={member.name} tone={getAvatarTone(member, now)} />}
-                title={member.name}
-                subtitle={joinDetails(
-                    member.customerName && `At ${member.customerName}`,
-                    describeLastUpdate(member, now),
-                    member.battery !== null && `Battery ${member.battery}%`,
-                    hasCoordinates && member.position && formatCoordinates(member.position),
-                )}
-                trailing={<StatusChip {...getStatusChip(member, now)} />}
+            <RosterRow
+                member={member}
+                now={now}
+                hasCoordinates={hasCoordinates}
+                subtitle={member.customerName && `At ${member.customerName}`}
+                value={null}
                 action={<IconButton icon="x" label="Show everyone" onPress={onClose} />}
                 style={styles.header}
             />

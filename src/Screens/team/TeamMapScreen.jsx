@@ -9,6 +9,7 @@ import { joinDetails } from "../../Config/formatters";
 import { colors, spacing } from "../../Config/theme";
 import { toDate } from "../../Domain/dates";
 import { usePlatform } from "../../Stores/PlatformContext";
+import { useIsOnline } from "../../Stores/useSyncStatus";
 import EmptyTeam from "./EmptyTeam";
 import MapSheet, { SHEET_DETENTS } from "./MapSheet";
 import MemberPanel from "./MemberPanel";
@@ -69,15 +70,16 @@ const TeamView = ({ members, now }) => {
     );
 };
 
-const describeConnection = (isLive, error) => {
+const describeConnection = (isLive, isFailing) => {
     if (isLive) {
         return "Live";
     }
-    return error ? "Not updating" : `Updates every ${POLL_INTERVAL_MS / SECOND_MS} s`;
+    return isFailing ? "Not updating" : `Updates every ${POLL_INTERVAL_MS / SECOND_MS} s`;
 };
 
 const TeamMapScreen = ({ navigation }) => {
     const { query, members, now, isLive } = useLiveTeam();
+    const isOnline = useIsOnline();
     const hasMembers = members.length > 0;
 
     return (
@@ -85,7 +87,10 @@ const TeamMapScreen = ({ navigation }) => {
             title="Team map"
             subtitle={
                 hasMembers &&
-                joinDetails(describeConnection(isLive, query.error), describeDutyCount(members))
+                joinDetails(
+                    describeConnection(isLive, !isOnline || query.isError),
+                    describeDutyCount(members),
+                )
             }
             actions={[
                 {

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useLiveTeam } from "../../Api/team";
 import AppText from "../../Components/AppText";
 import Card from "../../Components/Card";
@@ -10,6 +10,7 @@ import Skeleton from "../../Components/Skeleton";
 import StatRow from "../../Components/StatRow";
 import { getErrorMessage } from "../../Config/errorMessages";
 import { formatAge, joinDetails } from "../../Config/formatters";
+import { spacing } from "../../Config/theme";
 import { sumTeamFigures } from "../../Domain/team";
 import { useIsOnline } from "../../Stores/useSyncStatus";
 import { buildDayStats, describeDutyCount } from "./memberStatus";
@@ -54,7 +55,7 @@ const MemberGroups = ({ members }) => {
 
     return (
         groups.length > 0 && (
-            <View>
+            <View style={styles.groups}>
                 <Divider />
                 {groups.map(group => (
                     <ListRow
@@ -105,5 +106,10 @@ const TeamSummaryCard = () => {
         </Card>
     );
 };
+
+const styles = StyleSheet.create({
+    // The last row has padding of its own.
+    groups: { marginBottom: -spacing.md },
+});
 
 export default TeamSummaryCard;

@@ -1,0 +1,28 @@
+import { screen } from "@testing-library/react-native";
+import { renderApp } from "../../../../test/helpers/renderApp";
+import { startVisit } from "../../../../test/helpers/signInToStub";
+import { addDays, getToday } from "../../../Domain/dates";
+
+test("offline, the user's own day shows the work that is still queued", async () => {
+    await renderApp({ route: "Attendance", prepare: startVisit });
+
+    expect(await screen.findByText("Balaji Stores")).toBeOnTheScreen();
+    expect(screen.getByText("Queued")).toBeOnTheScreen();
+});
+
+test("offline, a date outside the cache is an error and not an empty day", async () => {
+    await renderApp({ route: "Attendance", params: { date: addDays(getToday(), -8) } });
+
+    expect(await screen.findByText("Couldn't load this")).toBeOnTheScreen();
+});
+
+test("offline, a member's day never shows the head's own records", async () => {
+    await renderApp({
+        route: "Attendance",
+        params: { userId: "user-2" },
+        user: { role: "HEAD" },
+        prepare: startVisit,
+    });
+
+    expect(await screen.findByText("Couldn't load this")).toBeOnTheScreen();
+});
