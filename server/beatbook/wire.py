@@ -66,16 +66,25 @@ def _check_year(value: dt.date) -> dt.date:
 
 
 def _convert_to_utc(value: dt.datetime) -> dt.datetime:
-    return value.astimezone(dt.UTC)
+    # The first check prevents an overflow. The second keeps the result valid as input again.
+    _check_year(value)
+    utc_value = value.astimezone(dt.UTC)
+    _check_year(utc_value)
+    return utc_value
 
 
 BoundedDate = Annotated[dt.date, AfterValidator(_check_year)]
-Timestamp = Annotated[AwareDatetime, AfterValidator(_check_year), AfterValidator(_convert_to_utc)]
+Timestamp = Annotated[AwareDatetime, AfterValidator(_convert_to_utc)]
 Month = Annotated[str, StringConstraints(pattern=r"^20[0-9]{2}-(0[1-9]|1[0-2])$")]
 
 
 def _format_money(value: Decimal) -> str:
     return f"{value:.2f}"
+
+
+def _normalize_money(value: Decimal) -> Decimal:
+    """Drops the sign of -0, and trailing zeros that would overflow PostgreSQL's scale."""
+    return abs(value).quantize(Decimal("0.01"))
 
 
 _MONEY_SERIALIZER = PlainSerializer(_format_money, return_type=str, when_used="json")
@@ -84,8 +93,16 @@ _MONEY_SCHEMA = WithJsonSchema({"type": "string", "pattern": r"^[0-9]+(\.[0-9]{1
 # `Money` is for responses. Requests use the bounded `Price` and `Amount`.
 Money = Annotated[Decimal, _MONEY_SERIALIZER, _MONEY_SCHEMA]
 Price = Annotated[
-    Decimal, Field(ge=0, le=MAX_PRICE, decimal_places=2), _MONEY_SERIALIZER, _MONEY_SCHEMA
+    Decimal,
+    Field(ge=0, le=MAX_PRICE, decimal_places=2),
+    AfterValidator(_normalize_money),
+    _MONEY_SERIALIZER,
+    _MONEY_SCHEMA,
 ]
 Amount = Annotated[
-    Decimal, Field(ge=0, le=MAX_AMOUNT, decimal_places=2), _MONEY_SERIALIZER, _MONEY_SCHEMA
+    Decimal,
+    Field(ge=0, le=MAX_AMOUNT, decimal_places=2),
+    AfterValidator(_normalize_money),
+    _MONEY_SERIALIZER,
+    _MONEY_SCHEMA,
 ]
