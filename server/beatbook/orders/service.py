@@ -1,4 +1,3 @@
-import datetime as dt
 from uuid import UUID
 
 from sqlalchemy import select
@@ -6,7 +5,7 @@ from sqlalchemy.orm import Session
 
 from beatbook.access import build_territory_scope, get_visible_record
 from beatbook.auth.dependencies import Caller
-from beatbook.company_time import MAX_CLOCK_SKEW, get_company_date, get_current_time
+from beatbook.company_time import get_company_date, get_current_time
 from beatbook.customers.models import Customer
 from beatbook.errors import ApiError, ConflictError, RuleViolationError
 from beatbook.flags import Flag, collect_flags
@@ -14,23 +13,14 @@ from beatbook.idempotency import create_once
 from beatbook.orders.models import Order, OrderStatus
 from beatbook.orders.pricing import price_lines
 from beatbook.orders.schemas import OrderCancellation, OrderCreate
+from beatbook.orders.timing import has_timing_anomaly, is_after_check_out
 from beatbook.users.models import Role
-from beatbook.visits.models import Visit
 from beatbook.visits.service import lock_own_visit
-
-
-def _is_after_check_out(visit: Visit, placed_at: dt.datetime) -> bool:
-    return visit.check_out_at is not None and placed_at > visit.check_out_at
-
-
-def _has_timing_anomaly(visit: Visit, placed_at: dt.datetime) -> bool:
-    is_in_range = visit.check_in_at <= placed_at <= get_current_time() + MAX_CLOCK_SKEW
-    return not is_in_range or _is_after_check_out(visit, placed_at)
 
 
 def _build_order(session: Session, caller: Caller, request: OrderCreate) -> Order:
     visit, _ = lock_own_visit(session, caller, request.visit_id)
-    if visit.check_out_fingerprint is not None and _is_after_check_out(visit, request.placed_at):
+    if visit.check_out_fingerprint is not None and is_after_check_out(visit, request.placed_at):
         raise RuleViolationError(
             "order_after_check_out",
             f"placedAt={request.placed_at} is after checkOutAt={visit.check_out_at}",
@@ -56,7 +46,9 @@ def _build_order(session: Session, caller: Caller, request: OrderCreate) -> Orde
                 Flag.CUSTOMER_REASSIGNED: not is_customer_visible,
                 Flag.ITEM_INACTIVE: priced.has_inactive_item,
                 Flag.PRICE_MISMATCH: priced.has_price_mismatch,
-                Flag.TIMING_ANOMALY: _has_timing_anomaly(visit, request.placed_at),
+                Flag.TIMING_ANOMALY: has_timing_anomaly(
+                    visit, request.placed_at, get_current_time()
+                ),
             }
         ),
     )

@@ -10,6 +10,7 @@ from beatbook.errors import ConflictError, NotFoundError, translate_constraint_e
 from beatbook.flags import Flag, collect_flags
 from beatbook.idempotency import check_fingerprint, compute_fingerprint, create_once
 from beatbook.offline_access import get_writable_customer
+from beatbook.orders.timing import align_orders_with_visit
 from beatbook.plans.models import BeatPlan, BeatStop
 from beatbook.reports.service import supersede_non_visit_report
 from beatbook.tracking.models import DutySession
@@ -98,6 +99,7 @@ def check_out(session: Session, caller: Caller, visit_id: UUID, request: CheckOu
     visit.outcome = request.outcome
     visit.outcome_reason = request.outcome_reason or None
     align_visit_with_session(visit, duty_session)
+    align_orders_with_visit(session, visit)
     return visit
 
 

@@ -160,6 +160,25 @@ def test_order_after_the_end_of_duty_is_flagged(executive_client, visit, place_l
     assert place_lines([build_line(item)]).json()["flags"] == ["TIMING_ANOMALY"]
 
 
+def test_check_out_before_a_stored_order_flags_it(executive_client, visit, place_lines, item, noon):
+    place_lines([build_line(item)])
+
+    check_out(executive_client, visit.id, noon - 2 * MINUTE)
+
+    assert list_orders(executive_client)[0]["flags"] == ["TIMING_ANOMALY"]
+
+
+def test_late_check_out_after_an_order_clears_its_flag(
+    executive_client, visit, place_lines, item, noon
+):
+    end_duty(executive_client, visit.session_id, noon - 2 * MINUTE)
+    place_lines([build_line(item)])
+
+    check_out(executive_client, visit.id, noon)
+
+    assert list_orders(executive_client)[0]["flags"] == []
+
+
 def test_order_in_another_users_visit_is_refused(head_client, visit, item, noon):
     response = place_order(head_client, visit.id, [build_line(item)], noon)
 
