@@ -40,7 +40,8 @@ const PlanStops = ({ draft, plans, day }) => {
                 isCompact
                 variant="tint"
                 icon="copy"
-                label="Copy day"
+                label="Copy"
+                accessibilityLabel="Copy day"
                 onPress={() => setSheet({ name: "copy" })}
             />
         </ButtonRow>
