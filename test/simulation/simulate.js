@@ -1,4 +1,5 @@
 // Usage: npm run simulate -- [--days COUNT] [--seed FIRST_SEED] [--mutation NAME]
+// SIGTERM ends a run early: the days in progress finish and are checked.
 import { parseArgs } from "node:util";
 import { z } from "zod";
 import { MUTATIONS } from "./mutations";
@@ -14,10 +15,13 @@ const optionsSchema = z.object({
 });
 
 const simulate = async ({ days, seed, mutation }) => {
+    const abortController = new AbortController();
+    process.once("SIGTERM", () => abortController.abort());
     const { violations, eventCounts } = await runSimulation({
         dayCount: days,
         firstSeed: seed,
         mutationName: mutation,
+        signal: abortController.signal,
         onProgress: (dayCount, { length }) =>
             console.log(
                 `days=${dayCount} violations=${length} seconds=${process.uptime().toFixed()}`,
@@ -28,7 +32,7 @@ const simulate = async ({ days, seed, mutation }) => {
         console.log(`${label} ${type}: ${detail}`);
     }
     const failedDayCount = new Set(violations.map(({ label }) => label)).size;
-    console.log(`failed_days=${failedDayCount} of ${days}`);
+    console.log(`failed_days=${failedDayCount} of ${eventCounts.days}`);
     process.exitCode = failedDayCount > 0 ? 1 : 0;
 };
 

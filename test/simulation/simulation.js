@@ -56,13 +56,13 @@ const simulateDay = async ({ label, market, server, mutation, countEvent, should
 };
 
 /** Resolves with the violations of the days of `labels`. */
-const simulateBatch = async ({ labels, company, ...context }) => {
+const simulateBatch = async ({ labels, company, signal, ...context }) => {
     const market = { ...(await createTerritory(company, labels[0])), items: company.items };
     await createExecutives(company.server, { labels, territory: market.territory });
     const remainingLabels = [...labels];
     const days = [];
     const runPhone = async () => {
-        while (remainingLabels.length > 0) {
+        while (remainingLabels.length > 0 && !signal?.aborted) {
             const label = remainingLabels.shift();
             const shouldKillServer = label === labels[Math.floor(labels.length / 2)];
             days.push(await simulateDay({ ...context, label, market, shouldKillServer }));
@@ -70,6 +70,7 @@ const simulateBatch = async ({ labels, company, ...context }) => {
     };
     await Promise.all(Array.from({ length: PHONE_COUNT }, runPhone));
 
+    context.countEvent("days", days.length);
     const completedDays = days.filter(({ error }) => !error);
     for (const row of completedDays.flatMap(({ plan }) => plan.expectedRows)) {
         context.countEvent(`${row.split(" ")[0]}Records`);
@@ -85,9 +86,16 @@ const simulateBatch = async ({ labels, company, ...context }) => {
 /**
  * Simulates `dayCount` working days, one for each seed from `firstSeed`. Resolves with the
  * `violations` (`{label, type, detail}`) and the `eventCounts` of faults, steps and records.
- * `onProgress(finishedDayCount, violations)` is called after each batch.
+ * `onProgress(finishedDayCount, violations)` is called after each batch. Once `signal` is aborted,
+ * no further day starts.
  */
-export const runSimulation = async ({ dayCount, firstSeed, mutationName = "none", onProgress }) => {
+export const runSimulation = async ({
+    dayCount,
+    firstSeed,
+    mutationName = "none",
+    signal,
+    onProgress,
+}) => {
     const mutation = MUTATIONS[mutationName];
     const violations = [];
     const eventCounts = {};
@@ -106,15 +114,15 @@ export const runSimulation = async ({ dayCount, firstSeed, mutationName = "none"
     try {
         server = await startKillableServer({ ...mutation, environment: setupServer.environment });
         const company = await createCompany(setupServer);
-        for (let offset = 0; offset < dayCount; offset += BATCH_DAY_COUNT) {
+        for (let offset = 0; offset < dayCount && !signal?.aborted; offset += BATCH_DAY_COUNT) {
             const length = Math.min(BATCH_DAY_COUNT, dayCount - offset);
             const labels = Array.from(
                 { length },
                 (_, index) => `seed-${firstSeed + offset + index}`,
             );
-            const batch = { labels, company, server, mutation, countEvent };
+            const batch = { labels, company, signal, server, mutation, countEvent };
             violations.push(...(await simulateBatch(batch)));
-            onProgress?.(offset + length, violations);
+            onProgress?.(eventCounts.days, violations);
         }
     } finally {
         await Promise.allSettled([server?.stop()]);
