@@ -1,6 +1,7 @@
 import { useWatch } from "react-hook-form";
 import Card from "../../Components/Card";
 import DateField from "../../Components/DateField";
+import FieldFrame from "../../Components/FieldFrame";
 import FilterChips from "../../Components/FilterChips";
 import SelectField from "../../Components/SelectField";
 import { formatMonth } from "../../Config/formatters";
@@ -40,12 +41,14 @@ const DateRangeFields = ({ form: { control, setValue }, today }) => {
 
     return (
         <>
-            <FilterChips
-                label="Period"
-                options={presets}
-                value={presets.find(preset => preset.from === from && preset.to === to)?.value}
-                onChange={selectPreset}
-            />
+            <FieldFrame label="Period">
+                <FilterChips
+                    label="Period"
+                    options={presets}
+                    value={presets.find(preset => preset.from === from && preset.to === to)?.value}
+                    onChange={selectPreset}
+                />
+            </FieldFrame>
             <DateField control={control} name="from" label="From" maximumDate={today} />
             <DateField control={control} name="to" label="To" maximumDate={today} />
         </>

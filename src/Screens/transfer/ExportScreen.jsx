@@ -1,6 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, useWatch } from "react-hook-form";
-import Banner from "../../Components/Banner";
 import Button from "../../Components/Button";
 import Card from "../../Components/Card";
 import ChoiceField from "../../Components/ChoiceField";
@@ -36,7 +35,7 @@ const KIND_DESCRIPTIONS = {
 };
 
 const ERROR_MESSAGES = {
-    download_failed: "The file couldn't be made. Try again, or choose a shorter period.",
+    download_failed: "The file couldn't be made. Try again, or choose CSV.",
 };
 
 const ExportScreen = ({ route }) => {
@@ -82,8 +81,8 @@ const ExportScreen = ({ route }) => {
                     name="kind"
                     label="What to export"
                     options={KIND_OPTIONS}
+                    hint={KIND_DESCRIPTIONS[kind]}
                 />
-                <Banner message={KIND_DESCRIPTIONS[kind]} />
             </Card>
             <ExportPeriodCard form={form} kind={kind} today={today} />
             <Card>

@@ -1,4 +1,4 @@
-import Banner from "../../Components/Banner";
+import AppText from "../../Components/AppText";
 import Button from "../../Components/Button";
 import Card from "../../Components/Card";
 import ListRow from "../../Components/ListRow";
@@ -36,9 +36,11 @@ const ImportInstructions = ({ kind }) => {
                 isDisabled={!isOnline}
                 onPress={withErrorToast(() => shareTemplate(account, kind))}
             />
-            <Banner
-                message={`A code that already exists updates that ${noun}. Columns you leave out stay as they are.`}
-            />
+            <AppText
+                variant="caption"
+                color="textSecondary"
+                align="center"
+            >{`A code that already exists updates that ${noun}. Columns you leave out stay as they are.`}</AppText>
         </>
     );
 };

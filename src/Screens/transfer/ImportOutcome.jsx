@@ -1,3 +1,4 @@
+import AppText from "../../Components/AppText";
 import Banner from "../../Components/Banner";
 import EmptyState from "../../Components/EmptyState";
 import ListRow from "../../Components/ListRow";
@@ -10,11 +11,9 @@ import { formatProblemLocation, getProblemMessage } from "./importProblems";
 const COLLAPSED_PROBLEM_COUNT = 20;
 
 const renderProblem = (problem, index) => (
-    <ListRow
-        key={index}
-        overline={formatProblemLocation(problem)}
-        title={getProblemMessage(problem)}
-    />
+    <ListRow key={index} title={formatProblemLocation(problem)}>
+        <AppText color="textSecondary">{getProblemMessage(problem)}</AppText>
+    </ListRow>
 );
 
 const ImportProblems = ({ result }) => (
@@ -49,6 +48,7 @@ const ImportOutcome = ({ kind, result }) => {
     }
     return (
         <>
+            {status === "REJECTED" && <ImportProblems result={result} />}
             {ignoredColumns.length > 0 && (
                 <Banner
                     tone="warning"
@@ -56,11 +56,7 @@ const ImportOutcome = ({ kind, result }) => {
                     message={ignoredColumns.join(", ")}
                 />
             )}
-            {status === "REJECTED" ? (
-                <ImportProblems result={result} />
-            ) : (
-                <ImportPreview kind={kind} result={result} />
-            )}
+            {status === "PREVIEW" && <ImportPreview kind={kind} result={result} />}
         </>
     );
 };

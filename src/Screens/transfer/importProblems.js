@@ -48,9 +48,9 @@ const PROBLEM_MESSAGES = {
 export const getProblemMessage = problem =>
     PROBLEM_MESSAGES[problem.code]?.(problem) ?? "This value can't be used. Type it again.";
 
-/** "Row 7 · price · “1,234”", or an empty string for a problem of the whole file. */
+/** "Row 7 · price · “1,234”" */
 export const formatProblemLocation = ({ row, column, value }) =>
-    joinDetails(row && `Row ${row}`, row && column, value && `“${value}”`);
+    joinDetails(row ? `Row ${row}` : "The whole file", row && column, value && `“${value}”`);
 
 export const REQUEST_ERROR_MESSAGES = {
     payload_too_large: `The file is too large. ${TOO_LARGE_ADVICE}`,
