@@ -14,6 +14,8 @@ from beatbook.settings import get_settings
 
 # A live socket receives one short authentication message and nothing else.
 MAX_SOCKET_MESSAGE_BYTES = 8192
+# uvicorn's default of 5 seconds kills a worker that is still starting on a busy machine.
+WORKER_HEALTHCHECK_TIMEOUT_SECONDS = 60
 
 # Typer's own tracebacks can print local variables, passwords among them.
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
@@ -51,6 +53,7 @@ def serve_api(
         workers=workers,
         access_log=access_log,
         ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
+        timeout_worker_healthcheck=WORKER_HEALTHCHECK_TIMEOUT_SECONDS,
     )
 
 
