@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import AppText from "../../Components/AppText";
+import ChipRow from "../../Components/ChipRow";
 import IconBadge from "../../Components/IconBadge";
 import ListRow from "../../Components/ListRow";
 import StatusChip from "../../Components/StatusChip";
@@ -15,9 +16,6 @@ const RecordRow = ({ type, record, isAuthorShown = false }) => {
     const navigation = useNavigation();
     const { title, subtitle, excerpt } = type.summarizeRecord(record);
     const { photoUrls = [], rating, uploadStatus } = record;
-    const ratingChip = rating && (
-        <StatusChip icon="star" tone="amber" label={`${rating} of ${MAX_RATING}`} />
-    );
 
     return (
         <ListRow
@@ -35,13 +33,20 @@ const RecordRow = ({ type, record, isAuthorShown = false }) => {
             )}
             title={title}
             subtitle={subtitle}
-            trailing={uploadStatus ? <UploadChip uploadStatus={uploadStatus} /> : ratingChip}
             onPress={() => navigation.navigate(type.detailRoute, { id: record.id })}
         >
             {excerpt ? (
                 <AppText variant="caption" numberOfLines={2}>
                     {excerpt}
                 </AppText>
+            ) : null}
+            {rating || uploadStatus ? (
+                <ChipRow>
+                    {rating ? (
+                        <StatusChip icon="star" tone="amber" label={`${rating} of ${MAX_RATING}`} />
+                    ) : null}
+                    <UploadChip uploadStatus={uploadStatus} />
+                </ChipRow>
             ) : null}
         </ListRow>
     );

@@ -1,7 +1,6 @@
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Chip from "../../Components/Chip";
-import IconButton from "../../Components/IconButton";
 import PickerSheet from "../../Components/PickerSheet";
 import { formatDate } from "../../Config/formatters";
 import { spacing } from "../../Config/theme";
@@ -47,9 +46,6 @@ const TeamRecordFilters = ({ filters, onChange }) => {
                 isSelected={Boolean(date)}
                 onPress={() => setOpenPicker("date")}
             />
-            {userId || date ? (
-                <IconButton icon="x" label="Clear filters" onPress={() => onChange({})} />
-            ) : null}
             <PickerSheet
                 isVisible={openPicker === "person"}
                 title="Person"

@@ -5,6 +5,7 @@ import { useTeamRecords } from "../../Api/fieldRecords";
 import CardList from "../../Components/CardList";
 import EmptyState from "../../Components/EmptyState";
 import FilterChips from "../../Components/FilterChips";
+import HeaderChip from "../../Components/HeaderChip";
 import OfflineBanner from "../../Components/OfflineBanner";
 import QueryState from "../../Components/QueryState";
 import Screen from "../../Components/Screen";
@@ -61,28 +62,43 @@ const TeamRecordsScreen = ({ route }) => {
     const queryClient = useQueryClient();
     const query = useTeamRecords(kind, filters);
     const section = SECTIONS.find(({ value }) => value === kind);
+    const hasFilters = Boolean(filters.userId || filters.date);
+    const clearFilters = () => setFilters({});
 
-    const emptyState =
-        filters.userId || filters.date ? (
-            <EmptyState
-                icon="filter"
-                title="Nothing matches these filters"
-                action={{
-                    label: "Show everything",
-                    variant: "outline",
-                    onPress: () => setFilters({}),
-                }}
-            />
-        ) : (
-            <EmptyState
-                icon={section.icon}
-                title={section.emptyTitle}
-                message="What your team sends from the field appears here."
-            />
-        );
+    const emptyState = hasFilters ? (
+        <EmptyState
+            icon="filter"
+            title="Nothing matches these filters"
+            action={{
+                label: "Show everything",
+                variant: "outline",
+                onPress: clearFilters,
+            }}
+        />
+    ) : (
+        <EmptyState
+            icon={section.icon}
+            title={section.emptyTitle}
+            message="What your team sends from the field appears here."
+        />
+    );
 
     return (
-        <Screen title="Team records" isScrollable={false} banner={<OfflineBanner query={query} />}>
+        <Screen
+            title="Team records"
+            right={
+                hasFilters && (
+                    <HeaderChip
+                        icon="x"
+                        label="Clear"
+                        accessibilityLabel="Clear filters"
+                        onPress={clearFilters}
+                    />
+                )
+            }
+            isScrollable={false}
+            banner={<OfflineBanner query={query} />}
+        >
             <View style={styles.filters}>
                 <FilterChips
                     label="Kind of record"
