@@ -23,6 +23,7 @@ const ERROR_MESSAGES = {
     location_disabled: "Location is switched off. Switch it on to start your day.",
     clock_skew:
         "Your phone's clock is wrong. Open Settings, then Date & time, switch on automatic time and try again.",
+    day_closed: "Today has closed. You can start your next day after midnight.",
     not_on_duty: "Start your day first.",
     visit_already_open: "Another visit is still open. Check out of it first.",
     off_site_reason_required: `This check-in was over ${OFF_SITE_DISTANCE_M} m from the shop and needs a reason.`,
