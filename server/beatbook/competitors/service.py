@@ -5,7 +5,7 @@ from beatbook.company_time import get_company_date
 from beatbook.competitors.models import CompetitorRecord
 from beatbook.competitors.schemas import CompetitorRecordCreate
 from beatbook.idempotency import create_once
-from beatbook.media.service import attach_media
+from beatbook.media.service import get_own_media_ids
 from beatbook.offline_access import get_writable_customer
 
 
@@ -15,7 +15,7 @@ def create_competitor_record(
     def build_record() -> CompetitorRecord:
         if request.customer_id:
             get_writable_customer(session, caller, request.customer_id)
-        photo_ids = attach_media(session, caller, request.photo_urls, CompetitorRecord, request.id)
+        photo_ids = get_own_media_ids(session, caller, request.photo_urls)
         return CompetitorRecord(
             **request.model_dump(exclude={"photo_urls"}),
             user_id=caller.id,

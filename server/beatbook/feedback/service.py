@@ -7,7 +7,7 @@ from beatbook.errors import NotFoundError
 from beatbook.feedback.models import Feedback
 from beatbook.feedback.schemas import FeedbackCreate
 from beatbook.idempotency import create_once
-from beatbook.media.service import attach_media
+from beatbook.media.service import get_own_media_ids
 from beatbook.offline_access import get_writable_customer
 
 
@@ -20,7 +20,7 @@ def create_feedback(session: Session, caller: Caller, request: FeedbackCreate) -
             **request.model_dump(exclude={"photo_urls"}),
             user_id=caller.id,
             date=get_company_date(request.created_at),
-            photo_ids=attach_media(session, caller, request.photo_urls, Feedback, request.id),
+            photo_ids=get_own_media_ids(session, caller, request.photo_urls),
         )
 
     return create_once(session, Feedback, request.id, caller.id, request, build_feedback)

@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 from beatbook.access import build_user_scope
 from beatbook.auth.dependencies import Caller
 from beatbook.errors import InvalidFieldError, NotFoundError
-from beatbook.idempotency import IdempotentRecord, create_once
+from beatbook.idempotency import create_once
 from beatbook.media.content import (
     JPEG_CONTENT_TYPE,
     PDF_CONTENT_TYPE,
@@ -37,38 +37,33 @@ def store_media(session: Session, caller: Caller, media_id: UUID, upload: bytes)
     return create_once(session, Media, media_id, caller.id, upload, build_media)
 
 
-def attach_media(
+def get_own_media_ids(
     session: Session,
     caller: Caller,
     urls: list[str],
-    model: type[IdempotentRecord],
-    record_id: UUID,
     *,
     content_type: str = JPEG_CONTENT_TYPE,
     wire_name: str = "photoUrls",
 ) -> list[UUID]:
-    """Attaches the caller's own uploads to a record, and returns their IDs in `urls` order."""
+    """Returns the IDs of `urls` in order. A record may name only uploads of its author."""
     media_ids = [parse_media_url(url) for url in urls]
-    uploads = session.scalars(
-        select(Media).where(
+    own_ids = session.scalars(
+        select(Media.id).where(
             Media.id.in_(media_ids), Media.owner_id == caller.id, Media.content_type == content_type
         )
     ).all()
-    if len(uploads) != len(media_ids):
+    if len(own_ids) != len(media_ids):
         raise InvalidFieldError(
             wire_name, f"must name distinct uploads of the caller with content_type={content_type}"
         )
-    for media in uploads:
-        media.record_table, media.record_id = model.__tablename__, record_id
     return media_ids
 
 
 def get_readable_media(session: Session, caller: Caller, media_id: UUID) -> Media:
-    """Returns a file that `caller` uploaded, or that belongs to a record that `caller` may read."""
+    """Returns a price list's PDF, or an upload of a user whose records `caller` may read."""
     # A photo's owner is always the author of its record, so both have the same scope.
     is_readable = or_(
-        Media.owner_id == caller.id,
-        Media.record_id.is_not(None) & build_user_scope(caller, Media.owner_id),
+        build_user_scope(caller, Media.owner_id),
         select(PriceList.id).where(PriceList.media_id == Media.id).exists(),
     )
     media = session.scalar(select(Media).where(Media.id == media_id, is_readable))

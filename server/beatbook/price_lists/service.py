@@ -4,22 +4,21 @@ from sqlalchemy.orm import Session
 
 from beatbook.auth.dependencies import Caller
 from beatbook.company_time import get_today
-from beatbook.errors import ConflictError, NotFoundError
+from beatbook.errors import ConflictError
 from beatbook.idempotency import create_once
+from beatbook.master_data import get_record
 from beatbook.media.content import PDF_CONTENT_TYPE
-from beatbook.media.service import attach_media
+from beatbook.media.service import get_own_media_ids
 from beatbook.price_lists.models import PriceList
 from beatbook.price_lists.schemas import PriceListCreate
 
 
 def create_price_list(session: Session, caller: Caller, request: PriceListCreate) -> PriceList:
     def build_price_list() -> PriceList:
-        [media_id] = attach_media(
+        [media_id] = get_own_media_ids(
             session,
             caller,
             [request.pdf_url],
-            PriceList,
-            request.id,
             content_type=PDF_CONTENT_TYPE,
             wire_name="pdfUrl",
         )
@@ -32,9 +31,7 @@ def create_price_list(session: Session, caller: Caller, request: PriceListCreate
 
 def withdraw_price_list(session: Session, price_list_id: UUID) -> None:
     """Deletes a list that has not yet come into force."""
-    price_list = session.get(PriceList, price_list_id)
-    if price_list is None:
-        raise NotFoundError("price list", price_list_id)
+    price_list = get_record(session, PriceList, price_list_id)
     if price_list.effective_from <= get_today():
         raise ConflictError(
             "price_list_in_force",
