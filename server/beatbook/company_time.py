@@ -26,6 +26,11 @@ def combine_company_time(date: dt.date, time: dt.time = dt.time.min) -> dt.datet
     return dt.datetime.combine(date, time, get_settings().company_time_zone).astimezone(dt.UTC)
 
 
+def list_dates(start_date: dt.date, end_date: dt.date) -> list[dt.date]:
+    """Both dates are inclusive."""
+    return [start_date + offset * ONE_DAY for offset in range((end_date - start_date).days + 1)]
+
+
 def format_month(date: dt.date) -> str:
     return f"{date:%Y-%m}"
 

@@ -4,7 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import Select, select
+from sqlalchemy import ColumnElement, Select, select, true
 from sqlalchemy.orm import Session
 
 from beatbook.access import build_user_scope, get_visible_user
@@ -24,20 +24,25 @@ class CustomerRecordQuery(RecordQuery):
     customer_id: UUID | None = None
 
 
+def build_date_filter(model: type[OwnedRecord], query: RecordQuery) -> ColumnElement[bool]:
+    condition: ColumnElement[bool] = true()
+    if query.start_date:
+        condition &= model.date >= query.start_date
+    if query.end_date:
+        condition &= model.date <= query.end_date
+    return condition
+
+
 def select_records(
     session: Session, caller: Caller, model: type[OwnedRecord], query: RecordQuery
 ) -> Select[Any]:
     """Selects the rows of `model` that `caller` may read and `query` matches."""
-    statement = select(model)
+    statement = select(model).where(build_date_filter(model, query))
     if query.user_id:
         user = get_visible_user(session, caller, query.user_id)
         statement = statement.where(model.user_id == user.id)
     else:
         statement = statement.where(build_user_scope(caller, model.user_id))
-    if query.start_date:
-        statement = statement.where(model.date >= query.start_date)
-    if query.end_date:
-        statement = statement.where(model.date <= query.end_date)
     if isinstance(query, CustomerRecordQuery) and query.customer_id:
         statement = statement.filter_by(customer_id=query.customer_id)
     return statement

@@ -10,7 +10,7 @@ from beatbook.coaching.models import CoachingCall, CoachingParticipant
 from beatbook.coaching.schemas import CoachingCallCreate
 from beatbook.errors import InvalidFieldError, NotFoundError
 from beatbook.idempotency import create_once
-from beatbook.record_lists import RecordQuery
+from beatbook.record_lists import RecordQuery, build_date_filter
 from beatbook.users.models import User
 
 
@@ -54,16 +54,12 @@ def select_coaching_calls(
     session: Session, caller: Caller, query: RecordQuery
 ) -> Select[CoachingCall]:
     """`query.user_id` matches the calls that the user wrote and those that name the user."""
-    statement = _select_readable_calls(caller)
+    statement = _select_readable_calls(caller).where(build_date_filter(CoachingCall, query))
     if query.user_id:
         user = get_visible_user(session, caller, query.user_id)
         statement = statement.where(
             (CoachingCall.user_id == user.id) | _build_participant_filter(user.id)
         )
-    if query.start_date:
-        statement = statement.where(CoachingCall.date >= query.start_date)
-    if query.end_date:
-        statement = statement.where(CoachingCall.date <= query.end_date)
     return statement
 
 

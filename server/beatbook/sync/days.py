@@ -6,7 +6,7 @@ from sqlalchemy import Select, func, select, union_all
 from sqlalchemy.orm import Session
 
 from beatbook.auth.dependencies import Caller
-from beatbook.company_time import ONE_DAY
+from beatbook.company_time import ONE_DAY, list_dates
 from beatbook.orders.models import ORDER_SORT_KEY, Order
 from beatbook.orders.schemas import OrderRead
 from beatbook.sync.collections import RECENT_PERIOD
@@ -18,7 +18,7 @@ from beatbook.visits.schemas import StopSkipRead, VisitRead
 
 def list_sync_dates(today: dt.date) -> list[dt.date]:
     """Includes tomorrow, for records from a phone whose clock runs ahead."""
-    return [today + offset * ONE_DAY for offset in range(-RECENT_PERIOD.days, 2)]
+    return list_dates(today - RECENT_PERIOD, today + ONE_DAY)
 
 
 def select_day_checksums(caller: Caller, today: dt.date) -> Select[dt.date, int]:

@@ -1,24 +1,12 @@
-from concurrent.futures import ThreadPoolExecutor
 from functools import partial
-from threading import Barrier
 
+from tests.field_writes import run_concurrently
 from tests.leave.calls import cancel_leave, create_leave, create_leave_id, decide_leave, list_ids
-
-
-def run_concurrently(calls):
-    barrier = Barrier(len(calls))
-
-    def run_call(call):
-        barrier.wait()
-        return call()
-
-    with ThreadPoolExecutor(len(calls)) as executor:
-        return list(executor.map(run_call, calls))
 
 
 def test_one_of_concurrent_overlapping_requests_is_stored(executive_client):
     responses = run_concurrently(
-        [
+        *[
             partial(
                 create_leave, executive_client, start_date=f"2027-03-0{day}", end_date="2027-03-09"
             )
@@ -36,10 +24,8 @@ def test_one_of_concurrent_approval_and_cancellation_succeeds(executive_client, 
         leave_id = create_leave_id(executive_client, start_date=date, end_date=date)
 
         responses = run_concurrently(
-            [
-                partial(decide_leave, head_client, leave_id),
-                partial(cancel_leave, executive_client, leave_id),
-            ]
+            partial(decide_leave, head_client, leave_id),
+            partial(cancel_leave, executive_client, leave_id),
         )
 
         accepted, refused = sorted(responses, key=lambda response: response.status_code)
