@@ -147,3 +147,14 @@ test("the head reads the evidence of an off-site check-in and marks it reviewed"
 
     await expect(getVisibleText(page, "Nothing needs your attention.")).toBeVisible();
 });
+
+test("dragging the handle up expands the roster sheet", async ({ company, openApp }) => {
+    const page = await openTeamMap(openApp, company.head);
+    await page.getByRole("button", { name: "Expand the list" }).hover();
+
+    await page.mouse.down();
+    await page.mouse.move(195, 150, { steps: 40 });
+    await page.mouse.up();
+
+    await expect(page.getByRole("button", { name: "Show the whole map" })).toBeVisible();
+});

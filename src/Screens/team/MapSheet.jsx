@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import { Animated, PanResponder, StyleSheet, View } from "react-native";
 import Touchable from "../../Components/Touchable";
 import { colors, radius, shadow, spacing } from "../../Config/theme";
@@ -36,15 +36,23 @@ const MapSheet = ({ availableHeight, detent, onDetentChange, children }) => {
     const [height] = useState(() => new Animated.Value(restingHeight));
     useEffect(() => animateHeight(height, restingHeight), [height, restingHeight]);
 
+    // The handle follows the pointer, so a drag can also end as a press on it.
+    const isDraggingRef = useRef(false);
     const { panHandlers } = useMemo(() => {
         const finishDrag = (_, { dy, vy }) => {
             const projectedHeight = restingHeight - dy - vy * FLICK_PROJECTION_MS;
             const nearestDetent = findNearestDetent(projectedHeight / availableHeight);
             animateHeight(height, SHEET_DETENTS[nearestDetent] * availableHeight);
             onDetentChange(nearestDetent);
+            setTimeout(() => {
+                isDraggingRef.current = false;
+            });
         };
         return PanResponder.create({
             onMoveShouldSetPanResponderCapture: (_, { dy }) => Math.abs(dy) > DRAG_THRESHOLD,
+            onPanResponderGrant: () => {
+                isDraggingRef.current = true;
+            },
             onPanResponderMove: (_, { dy }) => height.setValue(restingHeight - dy),
             onPanResponderRelease: finishDrag,
             onPanResponderTerminate: finishDrag,
@@ -58,7 +66,7 @@ const MapSheet = ({ availableHeight, detent, onDetentChange, children }) => {
                 <Touchable
                     label={handleAction.label}
                     hitSlop={spacing.md}
-                    onPress={() => onDetentChange(handleAction.detent)}
+                    onPress={() => !isDraggingRef.current && onDetentChange(handleAction.detent)}
                     style={styles.handleArea}
                 >
                     <View style={styles.handle} />

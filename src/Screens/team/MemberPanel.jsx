@@ -8,11 +8,11 @@ import IconButton from "../../Components/IconButton";
 import QueryState from "../../Components/QueryState";
 import SectionTitle from "../../Components/SectionTitle";
 import StatRow from "../../Components/StatRow";
-import { formatKilometres } from "../../Config/formatters";
+import { formatKilometres, joinDetails } from "../../Config/formatters";
 import { spacing } from "../../Config/theme";
 import DayTimeline from "../attendance/DayTimeline";
 import { renderOrderRows } from "../attendance/DayRecords";
-import { buildDayStats } from "./memberStatus";
+import { buildDayStats, getStatusChip } from "./memberStatus";
 import RosterRow from "./RosterRow";
 
 const MemberDay = ({ day, now }) => (
@@ -47,7 +47,8 @@ const MemberPanel = ({ member, dayQuery, now, hasCoordinates, onClose }) => {
                 member={member}
                 now={now}
                 hasCoordinates={hasCoordinates}
-                subtitle={member.customerName && `At ${member.customerName}`}
+                subtitle={joinDetails(getStatusChip(member, now).label, member.customerName)}
+                trailing={null}
                 value={null}
                 action={<IconButton icon="x" label="Show everyone" onPress={onClose} />}
                 style={styles.header}
