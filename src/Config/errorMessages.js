@@ -3,6 +3,8 @@ import { MAX_ORDER_LINE_COUNT, OFF_SITE_DISTANCE_M } from "./constants";
 /** What the user reads for each error code of the API and of the app's services. */
 const ERROR_MESSAGES = {
     network_error: "Can't reach the server. Check your connection and try again.",
+    internal_error: "The server had a problem. Try again in a moment.",
+    database_unavailable: "The server is unavailable right now. Try again in a moment.",
     storage_failed: "Your phone couldn't save this. Free up some storage space and try again.",
     storage_format_unknown: "Your saved work needs a newer version of Beatbook. Update the app.",
 

@@ -3,9 +3,12 @@ const { AxeBuilder } = require("@axe-core/playwright");
 const { expect } = require("@playwright/test");
 const { ROOT_DIRECTORY } = require("../../support/processes");
 
+const FONT_SCALE = Number(process.env.FONT_SCALE ?? 1);
 const OUTPUT_DIRECTORY = path.join(
     ROOT_DIRECTORY,
-    process.env.SMALL_PHONE ? "screenshots/small" : "screenshots",
+    "screenshots",
+    process.env.SMALL_PHONE ? "small" : "",
+    FONT_SCALE === 1 ? "" : "large-text",
 );
 const FAILING_IMPACTS = ["serious", "critical"];
 // Longer than a sheet's slide and a control's pressed feedback, which are not CSS animations.
@@ -26,9 +29,28 @@ const findSeriousViolations = async page => {
         );
 };
 
+/** Imitates the phone's font scale, which react-native-web lacks. Icons keep their size. */
+const scaleText = page =>
+    page
+        .locator("#root, [aria-modal]")
+        .locator("[dir=auto]:not([data-scaled])")
+        .evaluateAll((elements, scale) => {
+            for (const element of elements) {
+                const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+                if (fontFamily.includes("Poppins")) {
+                    element.dataset.scaled = "true";
+                    element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+                    element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+                }
+            }
+        }, FONT_SCALE);
+
 /** Writes `screenshots/<name>.png`, and fails the test on a serious accessibility violation. */
 const captureScreen = async (page, name) => {
     await page.waitForTimeout(ANIMATION_DURATION_MS);
+    if (FONT_SCALE !== 1) {
+        await scaleText(page);
+    }
     await page.screenshot({
         path: path.join(OUTPUT_DIRECTORY, `${name}.png`),
         style: ".panel-handle { display: none }",
