@@ -1,8 +1,8 @@
 import { createCompany } from "../support/company";
 import { startServer } from "../support/server";
+import { createExecutives, getLogin } from "../helpers/executives";
 import { getMiddayTimeZone } from "../helpers/middayTimeZone";
 import { drawDayPlan } from "./dayPlan";
-import { createExecutives, getLogin } from "./executives";
 import { startFaultyNetwork } from "./faultyNetwork";
 import { createFaultyPhone } from "./faultyPhone";
 import { startKillableServer } from "./killableServer";
@@ -58,7 +58,7 @@ const simulateDay = async ({ label, market, server, mutation, countEvent, should
 /** Resolves with the violations of the days of `labels`. */
 const simulateBatch = async ({ labels, company, signal, ...context }) => {
     const market = { ...(await createTerritory(company, labels[0])), items: company.items };
-    await createExecutives(company.server, { labels, territory: market.territory });
+    await createExecutives(company, { labels, territory: market.territory });
     const remainingLabels = [...labels];
     const days = [];
     const runPhone = async () => {

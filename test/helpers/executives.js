@@ -5,15 +5,15 @@ const PASSWORD_HASH =
 
 const INSERT_EXECUTIVES = `
 WITH executives AS (
-    INSERT INTO users (id, auth_id, employee_code, name, role, password_hash)
-    SELECT gen_random_uuid(), gen_random_uuid(), label, label, 'SE', %s
+    INSERT INTO users (id, auth_id, employee_code, name, role, password_hash, supervisor_id)
+    SELECT gen_random_uuid(), gen_random_uuid(), label, label, 'SE', %s, %s::uuid
     FROM unnest(%s::text[]) AS label
     RETURNING id
 )
 INSERT INTO user_territories (user_id, territory_id) SELECT id, %s::uuid FROM executives`;
 
-/** Creates one executive in `territory` for each of `labels`, which is their code and name. */
-export const createExecutives = (server, { labels, territory }) =>
-    server.executeSql(INSERT_EXECUTIVES, [PASSWORD_HASH, labels, territory.id]);
+/** Adds one executive to `company`'s team for each of `labels`, which is their code and name. */
+export const createExecutives = ({ server, head }, { labels, territory }) =>
+    server.executeSql(INSERT_EXECUTIVES, [PASSWORD_HASH, head.id, labels, territory.id]);
 
 export const getLogin = label => ({ identifier: label, password: PASSWORD });
