@@ -11,9 +11,9 @@ import { createRandom } from "./random";
 import { findRowViolations } from "./storedRows";
 import { runWorkingDay } from "./workingDay";
 
-const PHONE_COUNT = 12;
+const PHONE_COUNT = 6;
 /** The days of a batch share a territory and one server kill, and are checked together. */
-const BATCH_DAY_COUNT = 50;
+const BATCH_DAY_COUNT = 100;
 const SETUP_TOKEN_LIFETIME_SECONDS = 24 * 60 * 60;
 
 /** Keeps the outlets of earlier batches out of a batch's syncs. */
