@@ -21,9 +21,13 @@ async def require_admin(caller: CurrentCaller) -> Caller:
     return caller
 
 
-async def require_supervisor(caller: CurrentCaller) -> Caller:
+def check_supervisor(caller: Caller) -> None:
     if caller.role == Role.SE:
         raise ForbiddenError(f"role={caller.role} is not HEAD or ADMIN")
+
+
+async def require_supervisor(caller: CurrentCaller) -> Caller:
+    check_supervisor(caller)
     return caller
 
 

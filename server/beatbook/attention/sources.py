@@ -26,8 +26,8 @@ from beatbook.attention.schemas import DerivedKind, RecordType
 from beatbook.company_time import ONE_DAY, combine_company_time
 from beatbook.customers.models import Customer
 from beatbook.flags import Flag
-from beatbook.orders.models import Order
-from beatbook.performance.activity import IS_ORDER_PLACED, build_period_filter
+from beatbook.orders.models import IS_ORDER_PLACED, Order
+from beatbook.performance.activity import build_period_filter
 from beatbook.settings import get_settings
 from beatbook.team.live import AnySelect
 from beatbook.team.missing_reports import select_missing_reports
@@ -181,12 +181,14 @@ def build_exception_subquery(
         Customer.is_pin_from_field,
         Customer.created_by_id.is_(None) | (Customer.pin_captured_at != Customer.created_at),
     )
+    # A wrong clock can date a flagged record in the future.
+    end_date = dt.date.max
     user_statements = [
-        _select_visit_flags(start_date, today),
-        _select_order_flags(start_date, today),
-        _select_sessions(start_date, today, kind=func.unnest(DutySession.flags)),
-        _select_skewed_visit_sessions(start_date, today),
-        _select_mocked_routes(start_date, today),
+        _select_visit_flags(start_date, end_date),
+        _select_order_flags(start_date, end_date),
+        _select_sessions(start_date, end_date, kind=func.unnest(DutySession.flags)),
+        _select_skewed_visit_sessions(start_date, end_date),
+        _select_mocked_routes(start_date, end_date),
         new_outlets,
         field_pins,
     ]

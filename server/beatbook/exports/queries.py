@@ -11,8 +11,7 @@ from beatbook.auth.dependencies import Caller
 from beatbook.catalogue.models import Category, Item
 from beatbook.company_time import ONE_DAY, combine_company_time
 from beatbook.customers.models import Customer, Territory
-from beatbook.orders.models import Order, OrderLine, OrderStatus
-from beatbook.performance.activity import IS_ORDER_PLACED
+from beatbook.orders.models import IS_ORDER_PLACED, Order, OrderLine, OrderStatus
 from beatbook.users.models import User
 from beatbook.visits.models import Visit
 

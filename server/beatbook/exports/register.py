@@ -16,11 +16,11 @@ from beatbook.access import build_user_scope
 from beatbook.attendance.service import compute_duration_minutes
 from beatbook.auth.dependencies import Caller
 from beatbook.company_time import (
-    ONE_DAY,
     get_company_date,
     get_current_time,
     get_month_range,
     get_today,
+    list_dates,
 )
 from beatbook.exports.writers import Table
 from beatbook.flags import Flag
@@ -156,7 +156,7 @@ def _is_listed(user: User, day_rows: Sequence[RegisterRow], end_date: dt.date) -
 def _build_rows(session: Session, caller: Caller, month: str) -> Iterator[RegisterRow]:
     start_date, last_date = get_month_range(month)
     end_date = min(last_date, get_today())
-    dates = [start_date + index * ONE_DAY for index in range((end_date - start_date).days + 1)]
+    dates = list_dates(start_date, end_date)
     if not dates:
         return
     user_filter = build_user_scope(caller, User.id)

@@ -71,4 +71,5 @@ class Order(OwnedRecord):
         return self.id
 
 
+IS_ORDER_PLACED = Order.status == OrderStatus.PLACED
 ORDER_SORT_KEY = (Order.date, Order.placed_at, Order.id)

@@ -6,13 +6,12 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, exists, func, select, true
 
+from beatbook.company_time import get_today
 from beatbook.leave.models import LeaveRequest, LeaveStatus
-from beatbook.orders.models import Order, OrderStatus
+from beatbook.orders.models import IS_ORDER_PLACED, Order
 from beatbook.plans.queries import select_planned_stops
 from beatbook.users.models import OwnedRecord, User
 from beatbook.visits.models import Visit
-
-IS_ORDER_PLACED = Order.status == OrderStatus.PLACED
 
 
 def build_period_filter(
@@ -75,7 +74,8 @@ def select_activity(
         .where(build_period_filter(Order, start_date, end_date), IS_ORDER_PLACED)
         .lateral()
     )
-    stops = _select_stop_counts(user_filter, start_date, end_date).subquery()
+    # A stop that is planned for a future date is not due yet.
+    stops = _select_stop_counts(user_filter, start_date, min(end_date, get_today())).subquery()
     return (
         select(
             User.id.label("user_id"),

@@ -2,25 +2,22 @@ import datetime as dt
 from collections import Counter
 from decimal import Decimal
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, case, distinct, func, select, true
+from sqlalchemy import ColumnElement, SQLColumnExpression, case, func, select, true
 from sqlalchemy.orm import Session
 
-from beatbook.company_time import ONE_DAY, format_month, get_month_range, get_today
+from beatbook.company_time import ONE_DAY, format_month, get_month_range, list_dates
 from beatbook.errors import InvalidFieldError
-from beatbook.orders.models import Order, OrderLine
-from beatbook.performance.activity import IS_ORDER_PLACED, build_period_filter, select_activity
+from beatbook.orders.models import IS_ORDER_PLACED, Order, OrderLine
+from beatbook.performance.activity import build_period_filter, select_activity
 from beatbook.performance.schemas import DailyValue, Figures, MemberFigures, PerformanceRead
 from beatbook.targets.models import Target
 from beatbook.tracking.models import DutySession
 from beatbook.tracking.tracks import refresh_distances
 from beatbook.users.models import User
+from beatbook.visits.models import Visit
 
 MAX_PERIOD_DAY_COUNT = 31
 MIN_TREND_DAY_COUNT = 7
-
-
-def _list_dates(start_date: dt.date, end_date: dt.date) -> list[dt.date]:
-    return [start_date + offset * ONE_DAY for offset in range((end_date - start_date).days + 1)]
 
 
 def _prorate_target(
@@ -42,17 +39,20 @@ def _prorate_target(
 def _load_members(
     session: Session, user_filter: ColumnElement[bool], start_date: dt.date, end_date: dt.date
 ) -> list[MemberFigures]:
-    # Targets cover the whole period; stops planned for a future date are not due yet.
-    dates, last_date = _list_dates(start_date, end_date), min(end_date, get_today())
-    is_counted_order = build_period_filter(Order, start_date, last_date) & IS_ORDER_PLACED
+    dates = list_dates(start_date, end_date)
+    is_counted_order = build_period_filter(Order, start_date, end_date) & IS_ORDER_PLACED
     order_line_count = select(func.count()).where(OrderLine.order_id == Order.id).scalar_subquery()
     line_count = select(func.coalesce(func.sum(order_line_count), 0)).where(is_counted_order)
-    productive_count = select(func.count(distinct(Order.visit_id))).where(is_counted_order)
+    # A visit counts on its own date, which a changed clock can set apart from its order's.
+    visit_order_count = select(func.count()).where(Order.visit_id == Visit.id, IS_ORDER_PLACED)
+    productive_count = select(func.count()).where(
+        build_period_filter(Visit, start_date, end_date), visit_order_count.scalar_subquery() > 0
+    )
     distance_km = select(func.coalesce(func.sum(DutySession.distance_km), 0)).where(
-        build_period_filter(DutySession, start_date, last_date)
+        build_period_filter(DutySession, start_date, end_date)
     )
     rows = session.execute(
-        select_activity(user_filter, start_date, last_date).add_columns(
+        select_activity(user_filter, start_date, end_date).add_columns(
             User.active,
             line_count.scalar_subquery().label("line_count"),
             productive_count.scalar_subquery().label("productive_visit_count"),
@@ -88,7 +88,7 @@ def _load_trend(
     values = {row.date: row.order_value for row in rows}
     return [
         DailyValue(date=date, order_value=values.get(date, Decimal(0)))
-        for date in _list_dates(first_date, end_date)
+        for date in list_dates(first_date, end_date)
     ]
 
 

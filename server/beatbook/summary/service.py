@@ -5,7 +5,7 @@ from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from beatbook.company_time import get_month_range
-from beatbook.orders.models import Order, OrderStatus
+from beatbook.orders.models import IS_ORDER_PLACED, Order
 from beatbook.summary.schemas import MonthTotals, SummaryRead
 from beatbook.targets.models import Target
 from beatbook.visits.models import Visit
@@ -22,7 +22,7 @@ _SELECT_TOTALS = select(
 ).where(
     Order.user_id == bindparam("user_id"),
     Order.date.between(bindparam("start_date"), bindparam("end_date")),
-    Order.status == OrderStatus.PLACED,
+    IS_ORDER_PLACED,
 )
 
 

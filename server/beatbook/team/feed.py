@@ -7,10 +7,10 @@ from functools import lru_cache
 
 from sqlalchemy.orm import Session
 
+from beatbook.access import check_supervisor
 from beatbook.auth.dependencies import Caller, authenticate_token
 from beatbook.company_time import get_today
 from beatbook.database import open_session
-from beatbook.errors import ForbiddenError
 from beatbook.team.live import (
     AnyRow,
     AnySelect,
@@ -18,7 +18,6 @@ from beatbook.team.live import (
     select_day_figures,
     select_positions,
 )
-from beatbook.users.models import Role
 
 FIGURES_REFRESH_INTERVAL_S = 10.0
 MAX_CACHED_VIEWER_COUNT = 512
@@ -56,8 +55,7 @@ class LiveFeed:
 
     def _load_rows(self, session: Session) -> tuple[Sequence[AnyRow], Sequence[AnyRow]]:
         caller = authenticate_token(session, self._access_token)
-        if caller.role == Role.SE:
-            raise ForbiddenError(f"role={caller.role} is not HEAD or ADMIN")
+        check_supervisor(caller)
         positions_statement, figures_statement = _get_statements(caller, get_today())
         positions = session.execute(positions_statement).all()
         if (

@@ -188,3 +188,10 @@ def test_head_cannot_review_own_exception(session, head, head_client):
 
 def test_executive_is_forbidden(executive_client):
     assert executive_client.get("/attention").status_code == 403
+
+
+def test_record_from_a_clock_set_to_next_year_is_listed(session, head_client, executive):
+    next_year = get_current_time() + 365 * ONE_DAY
+    factories.create_duty_session(session, executive, next_year, flags=["CLOCK_SKEW"])
+
+    assert list_kinds(head_client) == ["CLOCK_SKEW"]

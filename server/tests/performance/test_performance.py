@@ -206,3 +206,25 @@ def test_period_must_have_1_to_31_days(executive_client, end_date):
     response = executive_client.get("/performance", params={"from": "2026-04-01", "to": end_date})
 
     assert (response.status_code, list(response.json()["fields"])) == (422, ["to"])
+
+
+def test_strike_rate_counts_a_visit_on_its_own_date(
+    session, executive_client, workday, customer, item
+):
+    visit = factories.create_visit(session, workday, customer)
+    factories.create_order(session, visit, [(item, 1)], placed_at=visit.check_in_at + ONE_DAY)
+
+    monday = get_totals(executive_client, {"from": MONDAY, "to": MONDAY})
+    tuesday = get_totals(executive_client, {"from": MONDAY + ONE_DAY, "to": MONDAY + ONE_DAY})
+
+    assert (monday["productiveVisitCount"], tuesday["productiveVisitCount"]) == (1, 0)
+
+
+def test_order_dated_tomorrow_counts_as_in_the_summary(executive_client, executive, create_sale):
+    tomorrow = get_today() + ONE_DAY
+    create_sale(executive, 700, date=tomorrow)
+
+    totals = get_totals(executive_client, {"from": get_today(), "to": tomorrow})
+    summary = executive_client.get("/summary", params={"month": f"{tomorrow:%Y-%m}"}).json()
+
+    assert totals["orderValue"] == summary["orderValue"] == "700.00"
