@@ -1,8 +1,10 @@
 import { FlashList } from "@shopify/flash-list";
+import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radius, shadow, spacing } from "../Config/theme";
 import Divider from "./Divider";
+import useFocusedInputScroll from "./useFocusedInputScroll";
 import useRefreshControl from "./useRefreshControl";
 
 const getRecordId = record => record.id;
@@ -26,6 +28,8 @@ const CardList = ({
 }) => {
     const insets = useSafeAreaInsets();
     const refreshControl = useRefreshControl(onRefresh);
+    const listRef = useRef(null);
+    const viewportHandlers = useFocusedInputScroll(() => listRef.current?.getNativeScrollRef());
 
     const renderRow = info =>
         variant === "separate" ? (
@@ -45,6 +49,7 @@ const CardList = ({
 
     return (
         <FlashList
+            ref={listRef}
             tabIndex={0}
             data={data}
             renderItem={renderRow}
@@ -61,6 +66,7 @@ const CardList = ({
                 paddingTop: spacing.md,
                 paddingBottom: spacing.lg + insets.bottom,
             }}
+            {...viewportHandlers}
             {...listProps}
         />
     );

@@ -1,8 +1,12 @@
-import { StyleSheet, View } from "react-native";
+import { Platform, ScrollView, StyleSheet, View } from "react-native";
 import { colors, radius, shadow, spacing } from "../Config/theme";
 import AppText from "./AppText";
 import Button from "./Button";
 import ModalLayer from "./ModalLayer";
+
+// An answer often closes the sheet below as well. UIKit dismisses one view controller at a time,
+// so a second `Modal` could leave the sheet's own presented, where it blocks every touch.
+const IS_INLINE = Platform.OS === "ios";
 
 const ConfirmDialog = ({
     title,
@@ -12,13 +16,17 @@ const ConfirmDialog = ({
     isDestructive = false,
     onAnswer,
 }) => (
-    <ModalLayer label={title} onClose={() => onAnswer(false)}>
+    <ModalLayer label={title} isInline={IS_INLINE} onClose={() => onAnswer(false)}>
         <View style={styles.container}>
             <View style={styles.dialog}>
                 <AppText role="heading" variant="heading">
                     {title}
                 </AppText>
-                {message ? <AppText color="textSecondary">{message}</AppText> : null}
+                {message ? (
+                    <ScrollView alwaysBounceVertical={false} style={styles.message}>
+                        <AppText color="textSecondary">{message}</AppText>
+                    </ScrollView>
+                ) : null}
                 <View style={styles.buttons}>
                     <Button
                         label={confirmLabel}
@@ -41,6 +49,7 @@ const styles = StyleSheet.create({
         pointerEvents: "box-none",
     },
     dialog: {
+        flexShrink: 1,
         width: "100%",
         maxWidth: 360,
         gap: spacing.sm,
@@ -50,6 +59,7 @@ const styles = StyleSheet.create({
         backgroundColor: colors.surface,
         ...shadow.floating,
     },
+    message: { flexGrow: 0 },
     buttons: { marginTop: spacing.md, gap: spacing.xs },
 });
 

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radius, shadow, spacing, tones } from "../Config/theme";
 import AppText from "./AppText";
 import Icon from "./Icon";
+import useKeyboardHeight from "./useKeyboardHeight";
 
 const ICONS = { success: "check", warning: "alert-triangle", error: "alert-circle" };
 // Keeps the toast above a screen's pinned footer.
@@ -10,9 +11,10 @@ const FOOTER_CLEARANCE = 84;
 
 const Toast = ({ message, tone }) => {
     const insets = useSafeAreaInsets();
+    const bottom = insets.bottom + useKeyboardHeight() + FOOTER_CLEARANCE;
 
     return (
-        <View role="status" style={[styles.toast, { bottom: insets.bottom + FOOTER_CLEARANCE }]}>
+        <View role="status" style={[styles.toast, { bottom }]}>
             <View style={[styles.icon, { backgroundColor: tones[tone].color }]}>
                 <Icon name={ICONS[tone] ?? "info"} size="small" color="onPrimary" />
             </View>

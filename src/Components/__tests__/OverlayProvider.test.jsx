@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
-import { Modal } from "react-native";
+import { Modal, Platform } from "react-native";
 import { renderComponent } from "../../../test/helpers/renderComponent";
 import BottomSheet from "../BottomSheet";
 import useOverlay from "../useOverlay";
@@ -50,6 +50,18 @@ test("a confirmation over a sheet is a child of the sheet's Modal, as iOS requir
     });
 
     const [sheetModal] = screen.UNSAFE_getAllByType(Modal);
-    expect(within(sheetModal).getByText("Details")).toBeOnTheScreen();
+    expect(
+        within(sheetModal).getByText("Details", { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
     expect(within(sheetModal).getByText("Delete it?")).toBeOnTheScreen();
+});
+
+test("a confirmation is a Modal of its own only on Android, where it needs the back button", () => {
+    const { confirmAction } = renderOverlay(<BottomSheet title="Details" />);
+
+    act(() => {
+        confirmAction({ title: "Delete it?" });
+    });
+
+    expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(Platform.OS === "android" ? 2 : 1);
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import Button from "../../Components/Button";
 import Card from "../../Components/Card";
@@ -20,6 +21,8 @@ const BeatProgressCard = ({ date, isToday, stops }) => {
     const withErrorToast = useErrorToast();
     const lastPing = useLastPing();
     const [routeRequest, setRouteRequest] = useState(null);
+    // The position can arrive after the user has opened another screen.
+    const isFocused = useIsFocused();
 
     const visitedCount = selectStops(stops, "VISITED").length;
     const pendingCustomers = selectStops(stops, "PENDING").map(({ customer }) => customer);
@@ -64,7 +67,7 @@ const BeatProgressCard = ({ date, isToday, stops }) => {
             )}
             {routeRequest && (
                 <ShortenRouteSheet
-                    isVisible
+                    isVisible={isFocused}
                     {...routeRequest}
                     onApply={applyRoute}
                     onClose={() => setRouteRequest(null)}

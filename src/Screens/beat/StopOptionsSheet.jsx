@@ -31,6 +31,20 @@ const StopOptionsSheet = ({ stop, onClose }) => {
         navigation.navigate("CustomerDetail", { customerId: customer.id });
     };
 
+    // The reason replaces the options, because iOS cannot dismiss two nested sheets at once.
+    if (isSkipping) {
+        return (
+            <ReasonSheet
+                title="Why are you skipping it?"
+                subtitle={customer.name}
+                reasons={SKIP_REASONS}
+                submitLabel="Skip stop"
+                onSubmit={skipStop}
+                onClose={() => setIsSkipping(false)}
+            />
+        );
+    }
+
     return (
         <BottomSheet title={customer.name} subtitle={customer.address} onClose={onClose}>
             <View>
@@ -53,15 +67,6 @@ const StopOptionsSheet = ({ stop, onClose }) => {
                     onPress={() => setIsSkipping(true)}
                 />
             </View>
-            <ReasonSheet
-                isVisible={isSkipping}
-                title="Why are you skipping it?"
-                subtitle={customer.name}
-                reasons={SKIP_REASONS}
-                submitLabel="Skip stop"
-                onSubmit={skipStop}
-                onClose={() => setIsSkipping(false)}
-            />
         </BottomSheet>
     );
 };
