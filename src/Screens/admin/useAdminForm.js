@@ -6,6 +6,7 @@ import useOverlay from "../../Components/useOverlay";
 import useUnsavedChangesGuard from "../../Components/useUnsavedChangesGuard";
 import { getErrorMessage } from "../../Config/errorMessages";
 import { pickChangedFields } from "../../Domain/adminForms/fields";
+import { closeScreen } from "../../Routes/closeScreen";
 import { ADMIN_MESSAGES } from "./errorMessages";
 
 /**
@@ -50,7 +51,7 @@ const useAdminForm = ({
             return;
         }
         showToast(`${reply.name} ${record ? "saved" : "added"}`);
-        navigation.goBack();
+        closeScreen(navigation);
     };
 
     const submitForm = handleSubmit(values => {

@@ -13,6 +13,7 @@ import useOverlay from "../../Components/useOverlay";
 import useUnsavedChangesGuard from "../../Components/useUnsavedChangesGuard";
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from "../../Config/constants";
 import { getErrorMessage } from "../../Config/errorMessages";
+import { closeScreen } from "../../Routes/closeScreen";
 import { useIsOnline } from "../../Stores/useSyncStatus";
 
 const PASSWORD_SCHEMA = z
@@ -56,7 +57,7 @@ const ChangePasswordScreen = ({ navigation }) => {
         }
         showToast("Password changed");
         disableGuard();
-        navigation.goBack();
+        closeScreen(navigation);
     };
 
     return (

@@ -16,6 +16,7 @@ import useOverlay from "../../Components/useOverlay";
 import useUnsavedChangesGuard from "../../Components/useUnsavedChangesGuard";
 import { formatMonth } from "../../Config/formatters";
 import { MAX_VERSION_LENGTH, priceListSchema } from "../../Domain/priceLists";
+import { closeScreen } from "../../Routes/closeScreen";
 import { PDF_MIME_TYPE, uploadPdf } from "../../Services/records/priceListFiles";
 import { useAccount } from "../../Stores/ServicesContext";
 import { useToday } from "../../Stores/useNow";
@@ -55,7 +56,7 @@ const AdminPriceListFormScreen = ({ navigation }) => {
         await publishPriceList({ id, ...fields, pdfUrl: await uploadPdf(account, document) });
         showToast(fields.effectiveFrom > today ? "Price list scheduled" : "Price list published");
         disableGuard();
-        navigation.goBack();
+        closeScreen(navigation);
     });
 
     return (

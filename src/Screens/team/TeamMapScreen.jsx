@@ -8,6 +8,7 @@ import { SECOND_MS } from "../../Config/constants";
 import { joinDetails } from "../../Config/formatters";
 import { colors, spacing } from "../../Config/theme";
 import { toDate } from "../../Domain/dates";
+import useAndroidBack from "../../Routes/useAndroidBack";
 import { usePlatform } from "../../Stores/PlatformContext";
 import { useIsOnline } from "../../Stores/useSyncStatus";
 import EmptyTeam from "./EmptyTeam";
@@ -25,6 +26,8 @@ const TeamView = ({ members, now }) => {
     const [height, setHeight] = useState(0);
     const selectedMember = members.find(({ userId }) => userId === selectedId);
     const dayQuery = useMemberDay(selectedMember, toDate(now));
+    const clearSelection = () => setSelectedId(null);
+    useAndroidBack(Boolean(selectedMember), clearSelection);
 
     const selectMember = userId => {
         setSelectedId(userId);
@@ -38,7 +41,7 @@ const TeamView = ({ members, now }) => {
             dayQuery={dayQuery}
             now={now}
             hasCoordinates={!MapView}
-            onClose={() => setSelectedId(null)}
+            onClose={clearSelection}
         />
     ) : (
         <Roster members={members} now={now} hasCoordinates={!MapView} onSelect={selectMember} />

@@ -6,6 +6,7 @@ import Card from "../../Components/Card";
 import QueryState from "../../Components/QueryState";
 import Screen from "../../Components/Screen";
 import useErrorToast from "../../Components/useErrorToast";
+import { closeScreen } from "../../Routes/closeScreen";
 import { DUTY_PERMISSIONS } from "../../Services/field/duty";
 import { useAccount } from "../../Stores/ServicesContext";
 import { useDeviceStatus } from "../../Stores/useDeviceStatus";
@@ -33,7 +34,7 @@ const PermissionsScreen = ({ navigation, route }) => {
 
     const finish = async () => {
         if (!isStartingDay || (await startDay())) {
-            navigation.goBack();
+            closeScreen(navigation);
         }
     };
 

@@ -1,4 +1,6 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Platform } from "react-native";
+import { pressAndroidBack } from "../../../../test/helpers/deviceEvents";
 import { renderApp } from "../../../../test/helpers/renderApp";
 import { replyWithError } from "../../../../test/helpers/stubApi";
 import { MINUTE_MS } from "../../../Config/constants";
@@ -91,3 +93,16 @@ test("an older view does not replace a newer one", async () => {
 
     expect(await screen.findByText("12.99000, 77.59000")).toBeOnTheScreen();
 });
+
+if (Platform.OS === "android") {
+    test("the back button returns from a member to the roster", async () => {
+        await renderTeamMap(buildLiveView());
+        fireEvent.press(await screen.findByText("Arjun Shetty"));
+        await screen.findByText("Full day");
+
+        pressAndroidBack();
+
+        expect(screen.queryByText("Full day")).toBeNull();
+        expect(screen.getByText("Team map")).toBeOnTheScreen();
+    });
+}
