@@ -1,18 +1,9 @@
-import { useEffect, useImperativeHandle, useState } from "react";
-import { AppState } from "react-native";
+import { useImperativeHandle } from "react";
 import { Camera, CommonResolutions, usePhotoOutput } from "react-native-vision-camera";
+import { useIsInForeground } from "../Stores/useIsInForeground";
 
 // Photos are reduced to 1,600 px before upload, so a larger capture only costs time and memory.
 const PHOTO_OPTIONS = { targetResolution: CommonResolutions.FHD_4_3, containerFormat: "jpeg" };
-
-const useIsInForeground = () => {
-    const [appState, setAppState] = useState(AppState.currentState);
-    useEffect(() => {
-        const subscription = AppState.addEventListener("change", setAppState);
-        return () => subscription.remove();
-    }, []);
-    return appState !== "background";
-};
 
 /** The back camera's preview. Mount it only after the camera permission is granted. */
 const CameraView = ({ ref, style, onReady, onError }) => {

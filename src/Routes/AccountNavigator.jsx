@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { focusManager } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { AppState } from "react-native";
 import { isAllowed } from "../Config/roles";
@@ -22,11 +23,16 @@ const AccountNavigator = containerProps => {
 
     useEffect(() => {
         const subscription = AppState.addEventListener("change", appState => {
+            // React Query detects no focus on a phone, and would poll all day in the background.
+            focusManager.setFocused(appState !== "background");
             if (appState === "active") {
                 scheduler.refresh();
             }
         });
-        return () => subscription.remove();
+        return () => {
+            subscription.remove();
+            focusManager.setFocused(undefined);
+        };
     }, [scheduler]);
 
     return (

@@ -1,7 +1,7 @@
-import { act, render } from "@testing-library/react-native";
+import { render } from "@testing-library/react-native";
 import { createRef } from "react";
-import { AppState } from "react-native";
 import { Camera } from "react-native-vision-camera";
+import { setAppState } from "../../../test/helpers/deviceEvents";
 import CameraView from "../CameraView";
 
 jest.mock("react-native-vision-camera", () => {
@@ -35,10 +35,10 @@ test("the back camera reports its start and its errors", () => {
     });
 });
 
-test("the camera is released in the background", () => {
+test("the camera is released in the background", async () => {
     render(<CameraView />);
 
-    act(() => AppState.addEventListener.mock.lastCall[1]("background"));
+    await setAppState("background");
 
     expect(getCameraProps().isActive).toBe(false);
 });
