@@ -1,6 +1,15 @@
-const { test, expect, createCompany, getVisibleText, signIn, submitSignIn } = require("./support");
-const { chooseOption, fillFields, readIssuedPassword, saveForm } = require("./support/adminForms");
-const { pressButton } = require("./support/fieldSteps");
+const {
+    chooseOption,
+    createCompany,
+    expect,
+    fillFields,
+    getVisibleText,
+    pressButton,
+    signIn,
+    submitSignIn,
+    test,
+} = require("./support");
+const { readIssuedPassword, saveForm } = require("./support/adminSteps");
 
 const REGISTRATION_PATTERN = /sign up|register|create (an )?account/i;
 

@@ -1,6 +1,14 @@
-const { test, expect, getVisibleText, signInUser } = require("./support");
-const { chooseOption, fillFields, readIssuedPassword, saveForm } = require("./support/adminForms");
-const { checkIn, placeOrder, pressButton, startDay } = require("./support/fieldSteps");
+const {
+    chooseOption,
+    expect,
+    fillFields,
+    getVisibleText,
+    pressButton,
+    signInUser,
+    test,
+} = require("./support");
+const { readIssuedPassword, saveForm } = require("./support/adminSteps");
+const { checkIn, placeOrder, startDay } = require("./support/fieldSteps");
 
 const addTerritory = async page => {
     await pressButton(page, /^Create territories/);

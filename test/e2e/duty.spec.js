@@ -1,11 +1,10 @@
-const { createPastOrder, getCompanyDate, planToday } = require("../support/fieldRecords");
-const { expect, getVisibleText, submitSignIn, test } = require("./support");
+const { createPastOrder, planToday, setTarget } = require("../support/companyRecords");
+const { expect, getVisibleText, pressButton, submitSignIn, test } = require("./support");
 const {
     checkIn,
     openCustomer,
     openMenuEntry,
     placeOrder,
-    pressButton,
     returnHome,
     startDay,
 } = require("./support/fieldSteps");
@@ -31,11 +30,8 @@ test("acceptance 11: 2,500 placed against a target of 10,000 shows 25%", async (
     company,
     openApp,
 }) => {
-    const { executive, head, customers, items } = company;
-    const month = getCompanyDate().slice(0, 7);
-    await head.api.put("/targets", {
-        userId: executive.id,
-        month,
+    const { executive, customers, items } = company;
+    await setTarget(company, {
         valueTarget: "10000.00",
         visitTarget: 0,
     });

@@ -1,6 +1,5 @@
-const { test, expect, getVisibleText, pickDate } = require("./support");
-const { pressButton } = require("./support/fieldSteps");
-const { getCompanyDate, getCompanyDay } = require("./support/companyDates");
+const { getCompanyDate, getCompanyDay } = require("../support/companyDates");
+const { expect, getVisibleText, pickDate, pressButton, test } = require("./support");
 
 const requestLeave = async (page, from, to) => {
     await pressButton(page, "Request leave");

@@ -1,14 +1,7 @@
-const { createPastOrder, listOrders, planToday } = require("../support/fieldRecords");
-const { expect, getVisibleText, test } = require("./support");
-const { getCompanyDay } = require("./support/companyDates");
-const {
-    addToCart,
-    checkIn,
-    placeOrder,
-    pressButton,
-    returnHome,
-    startDay,
-} = require("./support/fieldSteps");
+const { getCompanyDay } = require("../support/companyDates");
+const { createPastOrder, listOrders, planToday } = require("../support/companyRecords");
+const { expect, getVisibleText, pressButton, test } = require("./support");
+const { addToCart, checkIn, placeOrder, returnHome, startDay } = require("./support/fieldSteps");
 
 const SHOP_NAME = "Sri Balaji Stores";
 
@@ -20,7 +13,7 @@ const openVisit = async (openApp, company) => {
 };
 
 /** Gives the first customer three weekly orders of 12 of the first item and 48 of the third. */
-const createOrderHabit = async ({ executive, customers, items }) => {
+const createWeeklyOrders = async ({ executive, customers, items }) => {
     const lines = [
         { item: items[0], qty: 12 },
         { item: items[2], qty: 48 },
@@ -109,7 +102,7 @@ test("an open visit and its cart are there after an offline restart", async ({
 });
 
 test("a repeat order takes four taps from Home", async ({ company, openApp }) => {
-    await createOrderHabit(company);
+    await createWeeklyOrders(company);
     await planToday(company, company.customers);
     const page = await openApp(company.executive);
     await startDay(page);
@@ -125,7 +118,7 @@ test("a repeat order takes four taps from Home", async ({ company, openApp }) =>
 });
 
 test("the cart asks about a quantity far above the usual one", async ({ company, openApp }) => {
-    await createOrderHabit(company);
+    await createWeeklyOrders(company);
     const page = await openVisit(openApp, company);
     await pressButton(page, "Take order");
     await addToCart(page, company.items[0], 120);

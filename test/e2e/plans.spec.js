@@ -1,7 +1,6 @@
-const { planToday } = require("../support/fieldRecords");
-const { test, expect, getVisibleText } = require("./support");
-const { pressButton } = require("./support/fieldSteps");
-const { getCompanyDay } = require("./support/companyDates");
+const { getCompanyDay } = require("../support/companyDates");
+const { planToday, setTarget } = require("../support/companyRecords");
+const { expect, getVisibleText, pressButton, test } = require("./support");
 
 const getStoredPlans = async ({ head, executive }) =>
     (await head.api.get(`/plans/schedule?userId=${executive.id}`)).plans;
@@ -108,12 +107,7 @@ test("removing a date's plan falls back to the weekday's", async ({ company, ope
 
 test("last month's targets are copied, adjusted and saved", async ({ company, openApp }) => {
     const { head, executive } = company;
-    await head.api.put("/targets", {
-        userId: executive.id,
-        month: getCompanyDay().subtract(1, "month").format("YYYY-MM"),
-        valueTarget: "250000.00",
-        visitTarget: 300,
-    });
+    await setTarget(company, { monthOffset: -1, valueTarget: "250000.00", visitTarget: 300 });
     const page = await openApp(head);
     await pressButton(page, "Targets");
 

@@ -1,15 +1,20 @@
-const { test, expect, getVisibleText } = require("./support");
-const { checkIn, pressButton, startDay } = require("./support/fieldSteps");
 const {
-    PDF_FILE,
     chooseFile,
+    expect,
+    fillFields,
+    getButton,
+    getVisibleText,
+    pressButton,
+    test,
+} = require("./support");
+const { checkIn, startDay } = require("./support/fieldSteps");
+const {
     expectLoadedPhotos,
     fillCoachingForm,
-    fillField,
-    getButton,
     openCoachingForm,
+    PDF_FILE,
     takePhoto,
-} = require("./support/records");
+} = require("./support/recordSteps");
 
 const COMPLAINT_TEXT = "Three packs were torn at the seal.";
 
@@ -26,7 +31,7 @@ const publishPriceList = async (page, version) => {
     await pressButton(page, "Price lists");
     await pressButton(page, "Upload price list");
     await chooseFile(page, /^PDF:/, PDF_FILE);
-    await fillField(page, "Version", version);
+    await fillFields(page, { Version: version });
     await pressButton(page, "Publish");
     await expect(getVisibleText(page, "Price list published")).toBeVisible();
 };
@@ -40,7 +45,7 @@ test("acceptance 7: feedback with two photos is visible to the supervisor", asyn
     await checkIn(page, "Sri Balaji Stores");
     await pressButton(page, "Feedback");
     await expect(getButton(page, "Customer: Sri Balaji Stores")).toBeVisible();
-    await fillField(page, "Description", COMPLAINT_TEXT);
+    await fillFields(page, { Description: COMPLAINT_TEXT });
     await takePhoto(page);
     await chooseFile(page, "Gallery", {
         name: "shelf.png",
@@ -107,7 +112,7 @@ test("feedback with two photos made offline uploads exactly once after a restart
     await pressButton(page, "New feedback");
     await pressButton(page, /^Customer:/);
     await page.getByRole("radio", { name: /Sri Balaji Stores/ }).click();
-    await fillField(page, "Description", COMPLAINT_TEXT);
+    await fillFields(page, { Description: COMPLAINT_TEXT });
     await takePhoto(page);
     await takePhoto(page);
 

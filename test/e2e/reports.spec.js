@@ -1,7 +1,6 @@
-const { randomUUID } = require("node:crypto");
-const { test, expect, getVisibleText } = require("./support");
-const { pressButton } = require("./support/fieldSteps");
-const { getCompanyDate, getCompanyDay } = require("./support/companyDates");
+const { getCompanyDate } = require("../support/companyDates");
+const { createYesterdaysSession } = require("../support/companyRecords");
+const { expect, getVisibleText, pressButton, test } = require("./support");
 
 const submitNonVisitReport = async (page, reason) => {
     await pressButton(page, "Report a day without visits");
@@ -31,9 +30,7 @@ test("a worked date without a report leads to its end-of-day report", async ({
     openApp,
 }) => {
     const { api } = company.executive;
-    const id = randomUUID();
-    await api.post("/duty-sessions", { id, startAt: getCompanyDay(-1).hour(9).toISOString() });
-    await api.post(`/duty-sessions/${id}/end`, { endAt: getCompanyDay(-1).hour(17).toISOString() });
+    await createYesterdaysSession(company.executive);
     const page = await openApp(company.executive);
     await pressButton(page, "Day reports");
 

@@ -1,19 +1,12 @@
 const { randomUUID } = require("node:crypto");
-const { createPastOrder } = require("../support/fieldRecords");
-const { test, expect, getVisibleText } = require("./support");
-const { getCompanyDay } = require("./support/companyDates");
-const { pressButton, startDay } = require("./support/fieldSteps");
+const { getCompanyDay } = require("../support/companyDates");
+const { createPastOrder } = require("../support/companyRecords");
+const { expect, getVisibleText, pressButton, test } = require("./support");
+const { startDay } = require("./support/fieldSteps");
+const { getMarker, getMarkerTop, openTeamMap } = require("./support/teamSteps");
 
 const LIVE_MARKER_COLOR = "#1565C0";
 const STALE_MARKER_COLOR = "#566273";
-
-const getMarker = page => page.locator("[data-color]").and(page.getByLabel(/^Kavya Rao/));
-
-const openTeamMap = async (openApp, head, options) => {
-    const page = await openApp(head, options);
-    await pressButton(page, "Team map");
-    return page;
-};
 
 const postPing = ({ api }, sessionId, position) =>
     api.post("/pings", {
@@ -41,11 +34,10 @@ test("acceptance 2: starting duty stores pings and moves the marker on the head'
 
     await startDay(executivePage);
     await expect(getMarker(headPage)).toHaveAttribute("data-color", LIVE_MARKER_COLOR);
-    const getMarkerTop = async () => (await getMarker(headPage).boundingBox()).y;
-    const startTop = await getMarkerTop();
+    const startTop = await getMarkerTop(headPage);
     await executivePage.preview.walkNorth(200);
 
-    await expect.poll(getMarkerTop).toBeLessThan(startTop);
+    await expect.poll(() => getMarkerTop(headPage)).toBeLessThan(startTop);
     const { route } = await company.head.api.get(`/attendance?userId=${company.executive.id}`);
     expect(route.length).toBeGreaterThanOrEqual(2);
 });

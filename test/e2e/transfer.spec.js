@@ -1,6 +1,5 @@
-const { createPastOrder } = require("../support/fieldRecords");
-const { test, expect, getVisibleText, pickDate } = require("./support");
-const { pressButton } = require("./support/fieldSteps");
+const { createPastOrder } = require("../support/companyRecords");
+const { expect, getVisibleText, pickDate, pressButton, test } = require("./support");
 const { chooseCsvFile, readSharedFile } = require("./support/transferSteps");
 
 const findNames = async (company, path, search) =>

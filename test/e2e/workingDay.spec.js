@@ -1,6 +1,7 @@
-const { listOrders, planToday } = require("../support/fieldRecords");
-const { expect, getVisibleText, test } = require("./support");
-const { placeOrder, pressButton, startDay } = require("./support/fieldSteps");
+const { listOrders, planToday } = require("../support/companyRecords");
+const { expect, getVisibleText, pressButton, test } = require("./support");
+const { placeOrder, startDay } = require("./support/fieldSteps");
+const { getMarker, getMarkerTop, openTeamMap } = require("./support/teamSteps");
 
 const METRES_PER_LATITUDE_DEGREE = 111_195;
 const WALK_DISTANCE_M = 220;
@@ -15,17 +16,15 @@ test("the head follows a whole working day, and sees its offline order exactly o
         lat: customer.lat - WALK_DISTANCE_M / METRES_PER_LATITUDE_DEGREE,
         lng: customer.lng,
     };
-    const headPage = await openApp(company.head);
-    await pressButton(headPage, "Team map");
-    const marker = headPage.locator("[data-color]").and(headPage.getByLabel(/^Kavya Rao/));
-    const getMarkerTop = async () => (await marker.boundingBox()).y;
+    const headPage = await openTeamMap(openApp, company.head);
+    const marker = getMarker(headPage);
     const page = await openApp(company.executive, { position });
 
     await test.step("the executive starts the day and walks to the shop", async () => {
         await startDay(page);
-        const startTop = await getMarkerTop();
+        const startTop = await getMarkerTop(headPage);
         await page.preview.walkNorth(WALK_DISTANCE_M);
-        await expect.poll(getMarkerTop).toBeLessThan(startTop);
+        await expect.poll(() => getMarkerTop(headPage)).toBeLessThan(startTop);
     });
 
     await test.step("she checks in, orders offline and reconnects", async () => {

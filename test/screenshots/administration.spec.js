@@ -1,6 +1,12 @@
-const { test, expect, captureScreen, createCompany, getVisibleText } = require("../e2e/support");
-const { fillFields } = require("../e2e/support/adminForms");
-const { pressButton } = require("../e2e/support/fieldSteps");
+const {
+    createCompany,
+    expect,
+    fillFields,
+    getVisibleText,
+    pressButton,
+    test,
+} = require("../e2e/support");
+const { captureScreen, captureWhenVisible } = require("./capture");
 
 const LIST_TILES = {
     users: "Users",
@@ -11,22 +17,17 @@ const LIST_TILES = {
 };
 const LONG_NAME = "ಶ್ರೀ ಲಕ್ಷ್ಮೀ ವೆಂಕಟೇಶ್ವರ Wholesale Provisions and General Merchants Private Limited";
 
-const captureWithText = async (page, text, name) => {
-    await expect(getVisibleText(page, text).first()).toBeVisible();
-    await captureScreen(page, `admin-${name}`);
-};
-
 test("lists of a running company", async ({ demo, openApp }) => {
     const page = await openApp(demo.admin);
     for (const [resource, tile] of Object.entries(LIST_TILES)) {
         await pressButton(page, tile);
-        await captureWithText(page, new RegExp(`^[\\d,]+ ${resource}$`), resource);
+        await captureWhenVisible(page, new RegExp(`^[\\d,]+ ${resource}$`), `admin-${resource}`);
         await pressButton(page, "Back");
     }
 
     await pressButton(page, "Customer list");
     await page.getByRole("searchbox").fill("zzz");
-    await captureWithText(page, "No customers match", "list-no-match");
+    await captureWhenVisible(page, "No customers match", "admin-list-no-match");
     await pressButton(page, "Show all");
     await page.preview.setNetworkMode("slow");
     await page.getByRole("radio", { name: "Inactive" }).click();
@@ -34,24 +35,24 @@ test("lists of a running company", async ({ demo, openApp }) => {
     await page.getByRole("radio", { name: "All" }).click();
     await expect(getVisibleText(page, /^[\d,]+ customers$/)).toBeVisible();
     await page.preview.setNetworkMode("offline");
-    await captureWithText(page, /You're offline/, "list-offline");
+    await captureWhenVisible(page, /You're offline/, "admin-list-offline");
     await page.getByRole("radio", { name: "No pin" }).click();
-    await captureWithText(page, "Couldn't load this", "list-error");
+    await captureWhenVisible(page, "Couldn't load this", "admin-list-error");
 });
 
 test("an empty company", async ({ emptyServer, openApp }) => {
     const page = await openApp({ server: emptyServer, ...emptyServer.adminLogin });
-    await captureWithText(page, "0 of 4 done", "checklist");
+    await captureWhenVisible(page, "0 of 4 done", "admin-checklist");
 
     await pressButton(page, "Items");
-    await captureWithText(page, "No items yet", "items-empty");
+    await captureWhenVisible(page, "No items yet", "admin-items-empty");
     await pressButton(page, "Add item");
     await pressButton(page, "Save item");
-    await captureWithText(page, "Enter a unit.", "item-form-errors");
+    await captureWhenVisible(page, "Enter a unit.", "admin-item-form-errors");
     await pressButton(page, "Add one");
-    await captureWithText(page, "No categories yet", "categories-empty");
+    await captureWhenVisible(page, "No categories yet", "admin-categories-empty");
     await pressButton(page, "Add category");
-    await captureWithText(page, "New category", "category-form");
+    await captureWhenVisible(page, "New category", "admin-category-form");
 
     await page.reload();
     await pressButton(page, "Territories");
@@ -59,10 +60,10 @@ test("an empty company", async ({ emptyServer, openApp }) => {
     await fillFields(page, { Name: "Bengaluru" });
     await pressButton(page, "Save territory");
     await pressButton(page, "Add territory to Bengaluru");
-    await captureWithText(page, "Part of", "territory-form");
+    await captureWhenVisible(page, "Part of", "admin-territory-form");
     await pressButton(page, "Back");
     await pressButton(page, "Back");
-    await captureWithText(page, "1 of 4 done", "checklist-started");
+    await captureWhenVisible(page, "1 of 4 done", "admin-checklist-started");
 });
 
 test("user forms", async ({ emptyServer, openApp }) => {
@@ -72,23 +73,23 @@ test("user forms", async ({ emptyServer, openApp }) => {
     await pressButton(page, "Add user");
     await fillFields(page, { Name: "Nila Kumar", "Employee ID": "admin" });
     await pressButton(page, "Save user");
-    await captureWithText(page, /already in use/, "user-form-duplicate");
+    await captureWhenVisible(page, /already in use/, "admin-user-form-duplicate");
     await fillFields(page, { "Employee ID": "SE014" });
     await pressButton(page, "Save user");
-    await captureWithText(page, "Login created", "user-login");
+    await captureWhenVisible(page, "Login created", "admin-user-login");
     await pressButton(page, "Done");
 
     await pressButton(page, /^(SM\s*)?Suresh Menon/);
     await page.getByRole("button", { name: "Disable account" }).scrollIntoViewIfNeeded();
     await captureScreen(page, "admin-user-form");
     await pressButton(page, "Reset password");
-    await captureWithText(page, "Reset the password?", "user-reset");
+    await captureWhenVisible(page, "Reset the password?", "admin-user-reset");
     await pressButton(page, "Cancel");
     await pressButton(page, "Disable account");
-    await captureWithText(page, "Who takes over the team?", "user-disable");
+    await captureWhenVisible(page, "Who takes over the team?", "admin-user-disable");
     await pressButton(page, "Close");
     await page.getByRole("radio", { name: "Sales executive" }).click();
-    await captureWithText(page, "Who takes over the team?", "user-demote");
+    await captureWhenVisible(page, "Who takes over the team?", "admin-user-demote");
 });
 
 test("customer and item forms", async ({ company, openApp }) => {
@@ -102,21 +103,21 @@ test("customer and item forms", async ({ company, openApp }) => {
     const page = await openApp(company.admin);
 
     await pressButton(page, "Items");
-    await captureWithText(page, "₹99,99,999.99", "items-extreme");
+    await captureWhenVisible(page, "₹99,99,999.99", "admin-items-extreme");
     await pressButton(page, /Wholesale/);
-    await captureWithText(page, "Price per unit", "item-form");
+    await captureWhenVisible(page, "Price per unit", "admin-item-form");
     await pressButton(page, "Back");
     await pressButton(page, "Back");
 
     await pressButton(page, "Customer list");
-    await captureWithText(page, LONG_NAME, "customers-extreme");
+    await captureWhenVisible(page, LONG_NAME, "admin-customers-extreme");
     await pressButton(page, /Sri Balaji Stores/);
-    await captureWithText(page, "Customer code", "customer-form");
+    await captureWhenVisible(page, "Customer code", "admin-customer-form");
     await page.getByRole("switch", { name: "Active" }).scrollIntoViewIfNeeded();
     await captureScreen(page, "admin-customer-form-pin");
     await pressButton(page, "On map");
-    await captureWithText(page, "Place the pin", "customer-pin-sheet");
+    await captureWhenVisible(page, "Place the pin", "admin-customer-pin-sheet");
     await pressButton(page, "Use this pin");
     await page.preview.setNetworkMode("offline");
-    await captureWithText(page, /Connect to save/, "form-offline");
+    await captureWhenVisible(page, /Connect to save/, "admin-form-offline");
 });

@@ -1,12 +1,7 @@
-const { test, expect, captureScreen, getVisibleText, pickDate } = require("../e2e/support");
-const {
-    checkIn,
-    placeOrder,
-    pressButton,
-    returnHome,
-    startDay,
-} = require("../e2e/support/fieldSteps");
-const { getCompanyDay } = require("../e2e/support/companyDates");
+const { expect, getVisibleText, pickDate, pressButton, test } = require("../e2e/support");
+const { checkIn, placeOrder, returnHome, startDay } = require("../e2e/support/fieldSteps");
+const { getCompanyDay } = require("../support/companyDates");
+const { captureScreen } = require("./capture");
 
 const chooseDate = async (page, date) => {
     await pressButton(page, "Choose a date");

@@ -1,5 +1,6 @@
-const { captureScreen, expect, getVisibleText, test } = require("../e2e/support");
-const { openMenuEntry, pressButton, returnHome, startDay } = require("../e2e/support/fieldSteps");
+const { expect, getVisibleText, pressButton, test } = require("../e2e/support");
+const { openMenuEntry, returnHome, startDay } = require("../e2e/support/fieldSteps");
+const { captureScreen } = require("./capture");
 
 test.describe.configure({ timeout: 480_000 });
 

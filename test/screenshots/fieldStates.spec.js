@@ -1,15 +1,16 @@
-const { captureScreen, expect, getVisibleText, submitSignIn, test } = require("../e2e/support");
+const { expect, getVisibleText, pressButton, submitSignIn, test } = require("../e2e/support");
+const { refuseRequests } = require("../e2e/support/appPage");
 const {
     addToCart,
     checkIn,
     openCustomer,
     openMenuEntry,
     placeOrder,
-    pressButton,
     returnHome,
     startDay,
 } = require("../e2e/support/fieldSteps");
-const { getCompanyDate, planToday } = require("../support/fieldRecords");
+const { planToday, setTarget } = require("../support/companyRecords");
+const { captureScreen } = require("./capture");
 
 test.describe.configure({ timeout: 480_000 });
 
@@ -102,13 +103,7 @@ test("check-ins that need something first", async ({ company, openApp }) => {
 test("a refused upload", async ({ company, openApp }) => {
     const page = await openApp(company.executive);
     await startDay(page);
-    await page.route("**/api/visits", route =>
-        route.fulfill({
-            status: 409,
-            headers: { "x-api-name": "beatbook" },
-            json: { code: "visit_already_open", message: "session has an open visit" },
-        }),
-    );
+    await refuseRequests(page, "/visits", { status: 409, code: "visit_already_open" });
     await checkIn(page, "Sri Balaji Stores");
     await placeOrder(page, company.items[0], 3);
     await returnHome(page);
@@ -120,7 +115,7 @@ test("a refused upload", async ({ company, openApp }) => {
 });
 
 test("long names and large figures", async ({ company, openApp }) => {
-    const { admin, head, executive } = company;
+    const { admin, executive } = company;
     const customer = await company.addCustomer({ name: LONG_NAME, lat: 12.9279, lng: 77.5838 });
     const item = await admin.api.post("/items", {
         code: `XL-${company.suffix}`,
@@ -129,10 +124,7 @@ test("long names and large figures", async ({ company, openApp }) => {
         unit: "Sack",
         price: "100010.00",
     });
-    const month = getCompanyDate().slice(0, 7);
-    await head.api.put("/targets", {
-        userId: executive.id,
-        month,
+    await setTarget(company, {
         valueTarget: "999999999.00",
         visitTarget: 900,
     });

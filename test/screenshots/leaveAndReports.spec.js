@@ -1,8 +1,8 @@
 const { randomUUID } = require("node:crypto");
-const { test, expect, captureScreen, getVisibleText, pickDate } = require("../e2e/support");
-const { pressButton } = require("../e2e/support/fieldSteps");
-const { getCompanyDate, getCompanyDay } = require("../e2e/support/companyDates");
-const { captureLoadStates } = require("./captureLoadStates");
+const { expect, getVisibleText, pickDate, pressButton, test } = require("../e2e/support");
+const { getCompanyDate, getCompanyDay } = require("../support/companyDates");
+const { createYesterdaysSession } = require("../support/companyRecords");
+const { captureLoadStates, captureScreen } = require("./capture");
 
 const LONG_NAME = "ஸ்ரீ வெங்கடேஸ்வரன் Balasubramaniam Krishnamurthy Iyengar";
 
@@ -88,9 +88,7 @@ test("day reports", async ({ company, openApp }) => {
     await pressButton(page, "Day reports");
     await captureScreen(page, "reports-empty");
 
-    const id = randomUUID();
-    await api.post("/duty-sessions", { id, startAt: getCompanyDay(-1).hour(9).toISOString() });
-    await api.post(`/duty-sessions/${id}/end`, { endAt: getCompanyDay(-1).hour(17).toISOString() });
+    await createYesterdaysSession(company.executive);
     for (const dayOffset of [-2, -3, -4]) {
         await api.post("/reports", {
             id: randomUUID(),

@@ -1,7 +1,6 @@
-const { test, expect, captureScreen, getVisibleText } = require("../e2e/support");
-const { pressButton } = require("../e2e/support/fieldSteps");
-const { getCompanyDay } = require("../e2e/support/companyDates");
-const { captureLoadStates } = require("./captureLoadStates");
+const { expect, getVisibleText, pressButton, test } = require("../e2e/support");
+const { getCompanyDay } = require("../support/companyDates");
+const { captureLoadStates, captureScreen } = require("./capture");
 
 test("plan editor", async ({ demo, openApp }) => {
     const page = await openApp(demo.head);

@@ -1,4 +1,5 @@
-const { test, expect, captureScreen } = require("../e2e/support");
+const { expect, test } = require("../e2e/support");
+const { captureScreen } = require("./capture");
 
 test("a demo login from the control panel", async ({ demo, openApp }) => {
     const page = await openApp(demo.executive, { isSignedIn: false });

@@ -1,6 +1,14 @@
-const { test, expect, captureScreen, createCompany, getVisibleText } = require("../e2e/support");
-const { pressButton } = require("../e2e/support/fieldSteps");
-const { PDF_FILE, chooseFile, fillField } = require("../e2e/support/records");
+const {
+    chooseFile,
+    createCompany,
+    expect,
+    fillFields,
+    getVisibleText,
+    pressButton,
+    test,
+} = require("../e2e/support");
+const { PDF_FILE } = require("../e2e/support/recordSteps");
+const { captureScreen } = require("./capture");
 
 test("price list", async ({ demo, openApp }) => {
     const page = await openApp(demo.executive);
@@ -30,7 +38,7 @@ test("first price list", async ({ emptyServer, openApp }) => {
     await captureScreen(page, "admin-price-lists-empty");
     await pressButton(page, "Upload price list");
     await chooseFile(page, /^PDF:/, { ...PDF_FILE, buffer: Buffer.from("not a PDF") });
-    await fillField(page, "Version", "Festive prices");
+    await fillFields(page, { Version: "Festive prices" });
     await captureScreen(page, "admin-price-list-form");
     await pressButton(page, "Publish");
     await expect(getVisibleText(page, /isn't a complete PDF/)).toBeVisible();

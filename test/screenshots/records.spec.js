@@ -1,17 +1,23 @@
-const { test, expect, captureScreen, getVisibleText } = require("../e2e/support");
-const { pressButton } = require("../e2e/support/fieldSteps");
+const {
+    expect,
+    fillFields,
+    getButton,
+    getVisibleText,
+    pressButton,
+    test,
+} = require("../e2e/support");
+const { refuseRequests } = require("../e2e/support/appPage");
 const {
     expectLoadedPhotos,
     fillCoachingForm,
-    fillField,
-    getButton,
     openCoachingForm,
     takePhoto,
-} = require("../e2e/support/records");
+} = require("../e2e/support/recordSteps");
+const { captureScreen } = require("./capture");
 
 const ROW_NAME = /^(Mon|Tue|Wed|Thu|Fri|Sat|Sun) \d+ .+ .+ /;
 
-const expectText = (page, text) => expect(getVisibleText(page, text).first()).toBeVisible();
+const waitForText = (page, text) => expect(getVisibleText(page, text).first()).toBeVisible();
 
 for (const tile of ["Feedback", "Competitors", "Promotions", "Coaching"]) {
     const prefix = tile.toLowerCase();
@@ -21,7 +27,7 @@ for (const tile of ["Feedback", "Competitors", "Promotions", "Coaching"]) {
         await pressButton(page, tile);
         await captureScreen(page, `${prefix}-list`);
         await getButton(page, ROW_NAME).first().click();
-        await expectText(page, "Recorded by");
+        await waitForText(page, "Recorded by");
         await captureScreen(page, `${prefix}-detail`);
     });
 }
@@ -37,7 +43,7 @@ test("feedback: form, camera and queue", async ({ company, openApp }) => {
 
     await pressButton(page, /^Customer:/);
     await page.getByRole("radio", { name }).click();
-    await fillField(page, "Description", "Three packs in the last case were torn at the seal.");
+    await fillFields(page, { Description: "Three packs in the last case were torn at the seal." });
     await pressButton(page, "Camera");
     await captureScreen(page, "photo-camera");
     await pressButton(page, "Take photo");
@@ -55,7 +61,7 @@ test("feedback: form, camera and queue", async ({ company, openApp }) => {
     await getButton(page, "Gallery").scrollIntoViewIfNeeded();
     await captureScreen(page, "feedback-form-offline");
     await pressButton(page, "Save feedback");
-    await expectText(page, "Queued");
+    await waitForText(page, "Queued");
     await captureScreen(page, "feedback-list-queued");
     await pressButton(page, ROW_NAME);
     await captureScreen(page, "feedback-detail-queued");
@@ -65,18 +71,12 @@ test("feedback: form, camera and queue", async ({ company, openApp }) => {
 
 test("feedback: refused by the server", async ({ company, openApp }) => {
     const page = await openApp(company.executive);
-    await page.route("**/api/feedback", route =>
-        route.fulfill({
-            status: 404,
-            headers: { "x-api-name": "beatbook" },
-            json: { code: "not_found", message: "customer not found" },
-        }),
-    );
+    await refuseRequests(page, "/feedback", { status: 404, code: "not_found" });
     await pressButton(page, "Feedback");
     await pressButton(page, "New feedback");
     await pressButton(page, /^Customer:/);
     await page.getByRole("radio", { name: /Sri Balaji Stores/ }).click();
-    await fillField(page, "Description", "Asks for a smaller pack.");
+    await fillFields(page, { Description: "Asks for a smaller pack." });
     await takePhoto(page);
     await pressButton(page, "Save feedback");
     await pressButton(page, /Not sent/);
@@ -96,11 +96,11 @@ test("promotions: form", async ({ company, openApp }) => {
     const page = await openApp(company.executive);
     await pressButton(page, "Promotions");
     await pressButton(page, "New activity");
-    await fillField(page, "Location", "Community hall");
-    await fillField(page, "Attendees", "24");
+    await fillFields(page, { Location: "Community hall" });
+    await fillFields(page, { Attendees: "24" });
     await captureScreen(page, "promotions-form");
     await pressButton(page, "Save activity");
-    await expectText(page, "Activity saved");
+    await waitForText(page, "Activity saved");
     await page.getByRole("searchbox").fill("market");
     await captureScreen(page, "promotions-list-no-match");
 });
@@ -125,11 +125,11 @@ test("team records: each kind", async ({ demo, openApp }) => {
 test("team records: empty, loading and offline", async ({ company, openApp }) => {
     const page = await openApp(company.head);
     await pressButton(page, "Team records");
-    await expectText(page, "No day reports yet");
+    await waitForText(page, "No day reports yet");
     await captureScreen(page, "team-records-empty");
     await pressButton(page, "Everyone");
     await page.getByRole("radio", { name: /Kavya Rao/ }).click();
-    await expectText(page, "Nothing matches these filters");
+    await waitForText(page, "Nothing matches these filters");
     await captureScreen(page, "team-records-no-match");
     await page.preview.setNetworkMode("slow");
     await page.getByRole("radio", { name: "Orders" }).click();

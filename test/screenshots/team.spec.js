@@ -1,11 +1,7 @@
-const { test, expect, captureScreen, getVisibleText } = require("../e2e/support");
-const { pressButton, returnHome } = require("../e2e/support/fieldSteps");
-const { createPastOrder } = require("../support/fieldRecords");
-
-const captureWhenShown = async (page, text, name) => {
-    await expect(getVisibleText(page, text).first()).toBeVisible();
-    await captureScreen(page, name);
-};
+const { expect, getVisibleText, pressButton, test } = require("../e2e/support");
+const { returnHome } = require("../e2e/support/fieldSteps");
+const { createPastOrder } = require("../support/companyRecords");
+const { captureScreen, captureWhenVisible } = require("./capture");
 
 const pressRow = (page, name) => page.getByRole("button", { name }).last().click();
 
@@ -17,43 +13,43 @@ const SCREENS = [
 
 test("team map", async ({ demo, openApp }) => {
     const page = await openApp(demo.head);
-    await captureWhenShown(page, /on duty$/, "team-summary");
+    await captureWhenVisible(page, /on duty$/, "team-summary");
     await pressButton(page, "Team map");
-    await captureWhenShown(page, /^Live/, "team-map");
+    await captureWhenVisible(page, /^Live/, "team-map");
     await pressButton(page, "Expand the list");
     await captureScreen(page, "team-map-roster");
     await pressRow(page, /Arjun Shetty/);
-    await captureWhenShown(page, "Route", "team-map-member");
+    await captureWhenVisible(page, "Route", "team-map-member");
     await pressButton(page, "Full day");
-    await captureWhenShown(page, "Travelled", "attendance-member");
+    await captureWhenVisible(page, "Travelled", "attendance-member");
 });
 
 test("team list without a map", async ({ demo, openApp }) => {
     const page = await openApp(demo.head, { hasMapsKey: false });
     await pressButton(page, "Team map");
-    await captureWhenShown(page, /^Live/, "team-map-list");
+    await captureWhenVisible(page, /^Live/, "team-map-list");
 });
 
 test("performance", async ({ demo, openApp }) => {
     const page = await openApp(demo.head);
     await pressButton(page, "Performance");
-    await captureWhenShown(page, /attention$/, "performance-team");
+    await captureWhenVisible(page, /attention$/, "performance-team");
     await pressButton(page, "Previous month");
-    await captureWhenShown(page, "Strike rate", "performance-team-previous-month");
+    await captureWhenVisible(page, "Strike rate", "performance-team-previous-month");
     await page.getByRole("tab", { name: "Week" }).click();
     await pressRow(page, /^Arjun Shetty/);
-    await captureWhenShown(page, "Productive visits", "performance-member-week");
+    await captureWhenVisible(page, "Productive visits", "performance-member-week");
 });
 
 test("needs attention", async ({ demo, openApp }) => {
     const page = await openApp(demo.head);
     await pressButton(page, "Needs attention");
-    await captureWhenShown(page, "Off-site check-in", "attention");
+    await captureWhenVisible(page, "Off-site check-in", "attention");
     await getVisibleText(page, "Off-site check-in").first().click();
-    await captureWhenShown(page, "Reason given", "attention-evidence");
+    await captureWhenVisible(page, "Reason given", "attention-evidence");
     await pressButton(page, "Mark reviewed");
     await page.getByRole("tab", { name: "Reviewed" }).click();
-    await captureWhenShown(page, "Off-site check-in", "attention-reviewed");
+    await captureWhenVisible(page, "Off-site check-in", "attention-reviewed");
     await page.getByRole("tab", { name: /^To review/ }).click();
     await getVisibleText(page, "Day closed automatically").first().click();
     await pressButton(page, "Open day");
@@ -72,7 +68,7 @@ for (const { tile, name, text } of SCREENS) {
         });
         await page.preview.setNetworkMode("refusing");
         await pressButton(page, tile);
-        await captureWhenShown(page, "Couldn't load this", `${name}-error`);
+        await captureWhenVisible(page, "Couldn't load this", `${name}-error`);
         await page.unrouteAll();
         await page.preview.setNetworkMode("slow");
         await pressButton(page, "Retry");
@@ -80,7 +76,7 @@ for (const { tile, name, text } of SCREENS) {
         await captureScreen(page, `${name}-loading`);
         await expect(getVisibleText(page, text).first()).toBeVisible();
         await page.preview.setNetworkMode("offline");
-        await captureWhenShown(page, /^You're offline/, `${name}-offline`);
+        await captureWhenVisible(page, /^You're offline/, `${name}-offline`);
     });
 }
 
@@ -89,7 +85,7 @@ test("empty team", async ({ company, openApp }) => {
     const page = await openApp(company.head);
     for (const { tile, name } of SCREENS) {
         await pressButton(page, tile);
-        await captureWhenShown(page, /^(Nobody reports|Nothing needs)/, `${name}-empty`);
+        await captureWhenVisible(page, /^(Nobody reports|Nothing needs)/, `${name}-empty`);
         await returnHome(page);
     }
 });
@@ -109,12 +105,12 @@ test("long names and large values", async ({ company, openApp }) => {
     await createPastOrder(executive, { customer, lines: [{ item, qty: 9999 }] });
     const page = await openApp(company.head);
     await pressButton(page, "Team map");
-    await captureWhenShown(page, "Day ended", "team-map-extreme");
+    await captureWhenVisible(page, "Day ended", "team-map-extreme");
     await pressRow(page, /Venkatanarasimha/);
-    await captureWhenShown(page, "Route", "team-map-member-extreme");
+    await captureWhenVisible(page, "Route", "team-map-member-extreme");
     await pressButton(page, "Full day");
-    await captureWhenShown(page, "Travelled", "attendance-extreme");
+    await captureWhenVisible(page, "Travelled", "attendance-extreme");
     await returnHome(page);
     await pressButton(page, "Performance");
-    await captureWhenShown(page, "Strike rate", "performance-team-extreme");
+    await captureWhenVisible(page, "Strike rate", "performance-team-extreme");
 });

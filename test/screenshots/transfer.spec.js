@@ -1,10 +1,10 @@
-const { test, expect, captureScreen, getVisibleText } = require("../e2e/support");
-const { pressButton } = require("../e2e/support/fieldSteps");
+const { expect, getVisibleText, pressButton, test } = require("../e2e/support");
 const { chooseCsvFile, readSharedFile } = require("../e2e/support/transferSteps");
+const { captureScreen } = require("./capture");
 
 const HEADER = "code,name,type,territory,phone,Owner";
 
-const captureWhenVisible = async (page, text, name) => {
+const captureOnUniqueText = async (page, text, name) => {
     await expect(getVisibleText(page, text)).toBeVisible();
     await captureScreen(page, name);
 };
@@ -21,7 +21,7 @@ test("import", async ({ company, openApp }) => {
     ];
     const page = await openApp(company.admin);
     await pressButton(page, "Import");
-    await captureWhenVisible(page, "Get the template", "import-start");
+    await captureOnUniqueText(page, "Get the template", "import-start");
 
     await chooseCsvFile(page, [
         HEADER,
@@ -29,40 +29,40 @@ test("import", async ({ company, openApp }) => {
         "102,,Retailer,Jayanagar,9.19877E+11",
         "101,Nandini Corner,Retailer,Jayanagar",
     ]);
-    await captureWhenVisible(page, "Nothing was imported", "import-problems");
+    await captureOnUniqueText(page, "Nothing was imported", "import-problems");
     await chooseCsvFile(page, ["Shopping list"], "notes.csv");
-    await captureWhenVisible(page, /^No row has the column names/, "import-unreadable");
+    await captureOnUniqueText(page, /^No row has the column names/, "import-unreadable");
 
     await page.preview.setNetworkMode("slow");
     await chooseCsvFile(page, lines, "Mysuru outlets January.csv");
-    await captureWhenVisible(page, "Nothing is saved yet.", "import-progress");
+    await captureOnUniqueText(page, "Nothing is saved yet.", "import-progress");
     await page.preview.setNetworkMode("online");
-    await captureWhenVisible(page, "Nothing saved yet", "import-preview");
+    await captureOnUniqueText(page, "Nothing saved yet", "import-preview");
 
     await page.preview.setNetworkMode("refusing");
     await pressButton(page, /^Import 1,242/);
-    await captureWhenVisible(page, "The import wasn't confirmed", "import-error");
+    await captureOnUniqueText(page, "The import wasn't confirmed", "import-error");
     await page.preview.setNetworkMode("online");
     await pressButton(page, "Retry");
-    await captureWhenVisible(page, "Import complete", "import-complete");
+    await captureOnUniqueText(page, "Import complete", "import-complete");
 
     await pressButton(page, "Close this file");
     await chooseCsvFile(page, lines);
-    await captureWhenVisible(page, "Beatbook already matches this file.", "import-unchanged");
+    await captureOnUniqueText(page, "Beatbook already matches this file.", "import-unchanged");
 
     await pressButton(page, "Close this file");
     await page.getByRole("tab", { name: "Items" }).click();
     await page.preview.setNetworkMode("offline");
-    await captureWhenVisible(page, "You're offline. Connect to import.", "import-offline");
+    await captureOnUniqueText(page, "You're offline. Connect to import.", "import-offline");
 });
 
 test("export", async ({ company, openApp }) => {
     const page = await openApp(company.head);
     await pressButton(page, "Export");
-    await captureWhenVisible(page, "What to export", "export-orders");
+    await captureOnUniqueText(page, "What to export", "export-orders");
 
     await page.getByRole("radio", { name: "Attendance" }).click();
-    await captureWhenVisible(page, /^One row per person and day/, "export-attendance");
+    await captureOnUniqueText(page, /^One row per person and day/, "export-attendance");
     await pressButton(page, "Export and share");
     await readSharedFile(page);
     await captureScreen(page, "export-share");
@@ -71,11 +71,11 @@ test("export", async ({ company, openApp }) => {
     await page.getByRole("radio", { name: "Customers" }).click();
     await page.preview.setNetworkMode("refusing");
     await pressButton(page, "Export and share");
-    await captureWhenVisible(
+    await captureOnUniqueText(
         page,
         /^(The file couldn't be made|Can't reach the server)/,
         "export-error",
     );
     await page.preview.setNetworkMode("offline");
-    await captureWhenVisible(page, "You're offline. Connect to export.", "export-offline");
+    await captureOnUniqueText(page, "You're offline. Connect to export.", "export-offline");
 });

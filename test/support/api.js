@@ -46,4 +46,4 @@ const signInUser = async (server, { identifier, password }) => {
     };
 };
 
-module.exports = { createApiClient, signInUser };
+module.exports = { signInUser };

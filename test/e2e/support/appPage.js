@@ -57,26 +57,20 @@ const signIn = async (page, login) => {
     await page.waitForFunction(() => window.preview.hasSynced());
 };
 
-/** Chooses `date` ("YYYY-MM-DD") in the open date picker. */
-const pickDate = async (page, date) => {
-    const month = date.slice(0, 7);
-    const getShownMonth = () => page.locator("[data-month]").getAttribute("data-month");
-    for (let shown = await getShownMonth(); shown !== month; shown = await getShownMonth()) {
-        const name = shown < month ? "Next month" : "Previous month";
-        await page.getByRole("dialog").getByRole("button", { name }).last().click();
-    }
-    await page.locator(`[data-date="${date}"]`).click();
-};
-
-/** Locates `text` on the top screen. Covered screens stay in the DOM, and `getByText` finds them. */
-const getVisibleText = (page, text, options) =>
-    page.getByText(text, options).filter({ visible: true });
+/** Answers every request to the API's `path` with an error of `status` and `code`. */
+const refuseRequests = (page, path, { status, code }) =>
+    page.route(`**/api${path}`, route =>
+        route.fulfill({
+            status,
+            headers: { "x-api-name": "beatbook" },
+            json: { code, message: code },
+        }),
+    );
 
 module.exports = {
     createRemoteControls,
-    getVisibleText,
-    pickDate,
     presetDeviceSettings,
+    refuseRequests,
     signIn,
     submitSignIn,
 };

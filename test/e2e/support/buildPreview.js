@@ -1,5 +1,5 @@
 const { rm } = require("node:fs/promises");
-const { BUILD_DIRECTORY, buildPreview } = require("./preview");
+const { BUILD_DIRECTORY, buildPreview } = require("./previewServer");
 
 /** Playwright's global setup. The returned function is its teardown. */
 module.exports = async () => {

@@ -1,8 +1,5 @@
 const { expect } = require("@playwright/test");
-const { getVisibleText } = require("./appPage");
-
-/** Presses the button whose name is the string `name`, or matches the pattern `name`. */
-const pressButton = (scope, name) => scope.getByRole("button", { name, exact: true }).click();
+const { getVisibleText, pressButton } = require("./controls");
 
 const startDay = async page => {
     await pressButton(page, "Start day");
@@ -58,7 +55,6 @@ module.exports = {
     openCustomer,
     openMenuEntry,
     placeOrder,
-    pressButton,
     returnHome,
     startDay,
 };

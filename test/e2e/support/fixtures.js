@@ -1,9 +1,10 @@
-const { test: baseTest, expect } = require("@playwright/test");
+const { expect, test: baseTest } = require("@playwright/test");
+
 const demoLogins = require("../../../dev/seed/logins.json");
 const { signInUser } = require("../../support/api");
 const { createCompany } = require("../../support/company");
 const { createRemoteControls, presetDeviceSettings, signIn } = require("./appPage");
-const { runServerWithPreview } = require("./preview");
+const { runServerWithPreview } = require("./previewServer");
 
 const SERVER_TIMEOUT_MS = 240_000;
 const DEMO_USER_KEYS = { SE: "executive", HEAD: "head", ADMIN: "admin" };

@@ -1,14 +1,13 @@
 const { expect } = require("@playwright/test");
-const { pressButton } = require("./fieldSteps");
+const { chooseFile } = require("./controls");
 
 /** Picks a CSV file with `lines` on the Import screen. */
-const chooseCsvFile = async (page, lines, name = "outlets.csv") => {
-    const fileChooser = page.waitForEvent("filechooser");
-    await pressButton(page, /^Choose (a|another) file$/);
-    await (
-        await fileChooser
-    ).setFiles({ name, mimeType: "text/csv", buffer: Buffer.from(lines.join("\n")) });
-};
+const chooseCsvFile = (page, lines, name = "outlets.csv") =>
+    chooseFile(page, /^Choose (a|another) file$/, {
+        name,
+        mimeType: "text/csv",
+        buffer: Buffer.from(lines.join("\n")),
+    });
 
 /** Waits for the share sheet, and resolves with the shared file's `name` and `text`. */
 const readSharedFile = async page => {

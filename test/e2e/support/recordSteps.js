@@ -1,5 +1,5 @@
 const { expect } = require("@playwright/test");
-const { pressButton } = require("./fieldSteps");
+const { fillFields, getButton, pressButton } = require("./controls");
 
 const PDF_FILE = {
     name: "prices.pdf",
@@ -7,17 +7,6 @@ const PDF_FILE = {
     buffer: Buffer.from(
         "%PDF-1.4\n1 0 obj<</Type/Catalog>>endobj\ntrailer<</Root 1 0 R>>\n%%EOF\n",
     ),
-};
-
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
-
-const fillField = (page, name, text) => page.getByRole("textbox", { name }).fill(text);
-
-/** Presses the button `name`, and answers the file chooser that it opens with `file`. */
-const chooseFile = async (page, name, file) => {
-    const chooser = page.waitForEvent("filechooser");
-    await pressButton(page, name);
-    await (await chooser).setFiles(file);
 };
 
 const takePhoto = async page => {
@@ -46,18 +35,9 @@ const fillCoachingForm = async (page, executiveName) => {
     await pressButton(page, /^Executives:/);
     await page.getByRole("checkbox", { name: executiveName }).click();
     await pressButton(page, /^Done/);
-    await fillField(page, "Markets covered", "Jayanagar 4th Block");
+    await fillFields(page, { "Markets covered": "Jayanagar 4th Block" });
     await page.getByRole("radio", { name: /^4 stars/ }).click();
-    await fillField(page, "Observations", "Opens well, but skips the shelf check.");
+    await fillFields(page, { Observations: "Opens well, but skips the shelf check." });
 };
 
-module.exports = {
-    PDF_FILE,
-    chooseFile,
-    expectLoadedPhotos,
-    fillCoachingForm,
-    fillField,
-    getButton,
-    openCoachingForm,
-    takePhoto,
-};
+module.exports = { PDF_FILE, expectLoadedPhotos, fillCoachingForm, openCoachingForm, takePhoto };

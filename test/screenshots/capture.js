@@ -1,7 +1,8 @@
 const path = require("node:path");
 const { AxeBuilder } = require("@axe-core/playwright");
 const { expect } = require("@playwright/test");
-const { ROOT_DIRECTORY } = require("../../support/processes");
+const { getVisibleText, pressButton } = require("../e2e/support");
+const { ROOT_DIRECTORY } = require("../support/processes");
 
 const FONT_SCALE = Number(process.env.FONT_SCALE ?? 1);
 const OUTPUT_DIRECTORY = path.join(
@@ -58,4 +59,25 @@ const captureScreen = async (page, name) => {
     expect.soft(await findSeriousViolations(page), `axe violations on ${name}`).toEqual([]);
 };
 
-module.exports = { captureScreen };
+/** Waits until the top screen shows `text`, and then captures it. */
+const captureWhenVisible = async (page, text, name) => {
+    await expect(getVisibleText(page, text).first()).toBeVisible();
+    await captureScreen(page, name);
+};
+
+/** Opens an online-only screen by its button, captures its error and loading states, and loads it. */
+const captureLoadStates = async (page, screenName, buttonName) => {
+    const retryButton = page.getByRole("button", { name: "Retry" });
+    await page.preview.setNetworkMode("offline");
+    await pressButton(page, buttonName);
+    await expect(retryButton).toBeVisible();
+    await captureScreen(page, `${screenName}-error`);
+
+    await page.preview.setNetworkMode("slow");
+    await expect(retryButton).toBeHidden();
+    await captureScreen(page, `${screenName}-loading`);
+    await page.preview.setNetworkMode("online");
+    await expect(page.getByRole("progressbar", { name: "Loading" })).toBeHidden();
+};
+
+module.exports = { captureLoadStates, captureScreen, captureWhenVisible };

@@ -1,5 +1,5 @@
 const { randomUUID } = require("node:crypto");
-const { getCompanyDate } = require("../e2e/support/companyDates");
+const { getCompanyDate, getCompanyDay } = require("./companyDates");
 
 /** Posts a whole duty session with one visit and one order of `lines` ([{item, qty}]) at `time`. */
 const createPastOrder = async ({ api }, { customer, lines, time = new Date() }) => {
@@ -39,6 +39,21 @@ const planToday = (company, customers) =>
         customerIds: customers.map(({ id }) => id),
     });
 
+/** Sets the executive's target for the month `monthOffset` months from the current one. */
+const setTarget = ({ head, executive }, { monthOffset = 0, ...figures }) =>
+    head.api.put("/targets", {
+        userId: executive.id,
+        month: getCompanyDay().add(monthOffset, "months").format("YYYY-MM"),
+        ...figures,
+    });
+
+/** Posts a duty session from 9:00 to 17:00 yesterday, without a report. */
+const createYesterdaysSession = async ({ api }) => {
+    const id = randomUUID();
+    await api.post("/duty-sessions", { id, startAt: getCompanyDay(-1).hour(9).toISOString() });
+    await api.post(`/duty-sessions/${id}/end`, { endAt: getCompanyDay(-1).hour(17).toISOString() });
+};
+
 const listOrders = async ({ api }) => (await api.get("/orders")).items;
 
-module.exports = { createPastOrder, getCompanyDate, listOrders, planToday };
+module.exports = { createPastOrder, createYesterdaysSession, listOrders, planToday, setTarget };

@@ -1,4 +1,5 @@
 const { tmpdir } = require("node:os");
+
 const path = require("node:path");
 const { setTimeout: sleep } = require("node:timers/promises");
 const { ROOT_DIRECTORY, runCommand } = require("../../support/processes");
