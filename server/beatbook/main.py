@@ -1,5 +1,6 @@
 """Builds the ASGI application."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -72,6 +73,8 @@ AUTHENTICATED_ROUTERS = (
 
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    # Otherwise every full garbage collection scans the imported modules and pauses all requests.
+    gc.freeze()
     with schedule_jobs():
         yield
 

@@ -98,9 +98,12 @@ def executed_statements(database_url):
     def record_statement(connection, cursor, statement, parameters, context, executemany):
         statements.append(statement)
 
-    event.listen(get_engine(), "before_cursor_execute", record_statement)
+    engines = (get_engine(), get_autocommit_engine())
+    for engine in engines:
+        event.listen(engine, "before_cursor_execute", record_statement)
     yield statements
-    event.remove(get_engine(), "before_cursor_execute", record_statement)
+    for engine in engines:
+        event.remove(engine, "before_cursor_execute", record_statement)
 
 
 @pytest.fixture(scope="session")

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy import bindparam, select
+from sqlalchemy import Connection, bindparam, select
 from sqlalchemy.orm import Session
 
 from beatbook.auth.tokens import InvalidAccessTokenError, TokenClaims, decode_access_token
@@ -29,8 +29,8 @@ class DisabledAccountError(ApiError):
 _SELECT_ROLE_AND_STATUS = select(User.role, User.active).where(User.id == bindparam("user_id"))
 
 
-def _load_caller(session: Session, user_id: UUID) -> Caller:
-    row = session.execute(_SELECT_ROLE_AND_STATUS, {"user_id": user_id}).first()
+def _load_caller(connection: Session | Connection, user_id: UUID) -> Caller:
+    row = connection.execute(_SELECT_ROLE_AND_STATUS, {"user_id": user_id}).first()
     if row is None:
         raise InvalidAccessTokenError
     if not row.active:
@@ -38,9 +38,9 @@ def _load_caller(session: Session, user_id: UUID) -> Caller:
     return Caller(user_id, row.role)
 
 
-def authenticate_token(session: Session, access_token: str) -> Caller:
+def authenticate_token(connection: Session | Connection, access_token: str) -> Caller:
     """Raises `ApiError` when `access_token` is invalid or expired, or its user is disabled."""
-    return _load_caller(session, decode_access_token(access_token).user_id)
+    return _load_caller(connection, decode_access_token(access_token).user_id)
 
 
 async def get_token_claims(

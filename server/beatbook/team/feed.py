@@ -5,12 +5,12 @@ import time
 from collections.abc import Sequence
 from functools import lru_cache
 
-from sqlalchemy.orm import Session
+from sqlalchemy import Connection
 
 from beatbook.access import check_supervisor
 from beatbook.auth.dependencies import Caller, authenticate_token
 from beatbook.company_time import get_today
-from beatbook.database import open_session
+from beatbook.database import get_autocommit_engine
 from beatbook.team.live import (
     AnyRow,
     AnySelect,
@@ -46,18 +46,19 @@ class LiveFeed:
 
         Raises `ApiError` once the token has expired or its user may no longer see a team.
         """
-        with open_session() as session:
-            positions, day_figures = self._load_rows(session)
+        # A session with its transaction would double the CPU time of a poll.
+        with get_autocommit_engine().connect() as connection:
+            positions, day_figures = self._load_rows(connection)
         if (positions, day_figures) == (self._positions, self._day_figures):
             return None
         self._positions, self._day_figures = positions, day_figures
         return build_live_view(positions, day_figures).model_dump_json(by_alias=True)
 
-    def _load_rows(self, session: Session) -> tuple[Sequence[AnyRow], Sequence[AnyRow]]:
-        caller = authenticate_token(session, self._access_token)
+    def _load_rows(self, connection: Connection) -> tuple[Sequence[AnyRow], Sequence[AnyRow]]:
+        caller = authenticate_token(connection, self._access_token)
         check_supervisor(caller)
         positions_statement, figures_statement = _get_statements(caller, get_today())
-        positions = session.execute(positions_statement).all()
+        positions = connection.execute(positions_statement).all()
         if (
             self._day_figures is not None
             and time.monotonic() < self._figures_expiry_s
@@ -65,4 +66,4 @@ class LiveFeed:
         ):
             return positions, self._day_figures
         self._figures_expiry_s = time.monotonic() + FIGURES_REFRESH_INTERVAL_S
-        return positions, session.execute(figures_statement).all()
+        return positions, connection.execute(figures_statement).all()

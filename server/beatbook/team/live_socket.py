@@ -9,7 +9,7 @@ from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 
 from beatbook.auth.tokens import InvalidAccessTokenError
-from beatbook.database import POOL_OVERFLOW
+from beatbook.database import AUTOCOMMIT_POOL_SIZE
 from beatbook.errors import ApiError
 from beatbook.team.feed import LiveFeed
 from beatbook.team.schemas import SocketCredentials
@@ -17,8 +17,8 @@ from beatbook.team.schemas import SocketCredentials
 POLL_INTERVAL_S = 1.0
 AUTHENTICATION_TIMEOUT_S = 5.0
 
-# Polls use neither the threads nor the connections of requests, and leave one connection to jobs.
-_poll_limiter = anyio.CapacityLimiter(POOL_OVERFLOW - 1)
+# Polls do not use the threads of requests, and leave most of their pool to ping uploads.
+_poll_limiter = anyio.CapacityLimiter(AUTOCOMMIT_POOL_SIZE // 2)
 
 
 async def _read_access_token(socket: WebSocket) -> str:

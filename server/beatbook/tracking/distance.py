@@ -57,23 +57,16 @@ def is_faster_than(start: TrackPoint, end: TrackPoint, speed_m_per_s: float) -> 
     """Return True when the step exceeds `speed_m_per_s` even after both accuracy radii."""
     duration_s = (end.captured_at - start.captured_at).total_seconds()
     return (
-        compute_step_m(start, end) - start.accuracy_m - end.accuracy_m
-        > speed_m_per_s * duration_s
+        compute_step_m(start, end) - start.accuracy_m - end.accuracy_m > speed_m_per_s * duration_s
     )
 
 
-def is_drift(
-    anchor: TrackPoint, point: TrackPoint, factor: float = DRIFT_ACCURACY_FACTOR
-) -> bool:
+def is_drift(anchor: TrackPoint, point: TrackPoint, factor: float = DRIFT_ACCURACY_FACTOR) -> bool:
     """Return True when measurement error alone explains the step from `anchor` to `point`."""
-    return compute_step_m(anchor, point) <= factor * (
-        anchor.accuracy_m + point.accuracy_m
-    )
+    return compute_step_m(anchor, point) <= factor * (anchor.accuracy_m + point.accuracy_m)
 
 
-def is_lone_drift(
-    anchor: TrackPoint, point: TrackPoint, next_point: TrackPoint | None
-) -> bool:
+def is_lone_drift(anchor: TrackPoint, point: TrackPoint, next_point: TrackPoint | None) -> bool:
     """Return True when a less accurate `point` barely leaves the drift radius for one ping."""
     return (
         next_point is not None
@@ -86,9 +79,7 @@ def is_lone_drift(
 def is_jump(start: TrackPoint, end: TrackPoint) -> bool:
     """Return True for a brief step above road speed, or any step that no vehicle could make."""
     is_brief = end.captured_at - start.captured_at <= MAX_JUMP_DURATION
-    return is_faster_than(
-        start, end, JUMP_SPEED_M_PER_S if is_brief else MAX_TRAVEL_SPEED_M_PER_S
-    )
+    return is_faster_than(start, end, JUMP_SPEED_M_PER_S if is_brief else MAX_TRAVEL_SPEED_M_PER_S)
 
 
 def count_spike_points(origin: TrackPoint, following: Sequence[TrackPoint]) -> int:
@@ -96,21 +87,19 @@ def count_spike_points(origin: TrackPoint, following: Sequence[TrackPoint]) -> i
     return_radius_m = SPIKE_RETURN_RATIO * compute_step_m(origin, following[0])
     for count, (last_point, point) in enumerate(pairwise(following), start=1):
         if compute_step_m(origin, point) < return_radius_m:
-            return (
-                count
-                if is_jump(origin, following[0]) or is_jump(last_point, point)
-                else 0
-            )
+            return count if is_jump(origin, following[0]) or is_jump(last_point, point) else 0
     return 0
 
 
 def remove_spikes(points: Sequence[TrackPoint]) -> list[TrackPoint]:
+    # A spike starts or ends with a jump, so only a window that holds one is searched.
+    is_reached_by_jump = [False, *(is_jump(*step) for step in pairwise(points))]
     accepted = list(points[:1])
     index = 1
     while index < len(points):
-        index += count_spike_points(
-            accepted[-1], points[index : index + MAX_SPIKE_POINT_COUNT + 1]
-        )
+        window = slice(index, index + MAX_SPIKE_POINT_COUNT + 1)
+        if any(is_reached_by_jump[window]):
+            index += count_spike_points(accepted[-1], points[window])
         accepted.append(points[index])
         index += 1
     return accepted
@@ -123,9 +112,7 @@ def remove_edge_spikes(points: Sequence[TrackPoint]) -> list[TrackPoint]:
     """
     start_index, end_index = 0, len(points)
     for index in range(1, len(points)):
-        if not is_faster_than(
-            points[index - 1], points[index], MAX_TRAVEL_SPEED_M_PER_S
-        ):
+        if not is_faster_than(points[index - 1], points[index], MAX_TRAVEL_SPEED_M_PER_S):
             continue
         leading_count, trailing_count = index - start_index, len(points) - index
         if min(leading_count, trailing_count) > MAX_SPIKE_POINT_COUNT:
@@ -159,6 +146,4 @@ def select_route_points(points: Iterable[TrackPoint]) -> list[TrackPoint]:
 
 def compute_route_distance_m(points: Iterable[TrackPoint]) -> float:
     """Return the haversine sum over the accepted points. `points` must be in capture order."""
-    return math.fsum(
-        compute_step_m(*step) for step in pairwise(select_route_points(points))
-    )
+    return math.fsum(compute_step_m(*step) for step in pairwise(select_route_points(points)))

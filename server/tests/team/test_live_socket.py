@@ -3,7 +3,7 @@ from starlette.websockets import WebSocketDisconnect
 
 from beatbook.auth.service import create_login
 from beatbook.company_time import get_current_time
-from beatbook.database import get_engine
+from beatbook.database import get_autocommit_engine
 from beatbook.team import feed, live_socket
 from beatbook.users.models import Role
 from tests import factories
@@ -109,7 +109,7 @@ def test_unchanged_poll_sends_nothing_and_skips_figures(head_token, executive, e
 def test_poll_releases_its_connection(head_token):
     feed.LiveFeed(head_token).poll_message()
 
-    assert get_engine().pool.checkedout() == 0
+    assert get_autocommit_engine().pool.checkedout() == 0
 
 
 def test_poll_sends_new_order_after_refresh_interval(
