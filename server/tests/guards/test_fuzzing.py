@@ -12,6 +12,7 @@ from schemathesis import GenerationMode
 
 from beatbook.wire import MAX_YEAR, MIN_YEAR
 from tests.guards.access_matrix import ACCESS_MATRIX, OPENAPI, find_operation, get_permitted_client
+from tests.guards.valid_requests import build_body
 
 EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", 8))
 SEED = int(os.environ.get("FUZZ_SEED", 1))
@@ -65,6 +66,13 @@ def insert_real_values(company, value, name=None):
     return "120.50" if name == "unitPrice" else value
 
 
+def mix_with_valid_body(body, valid_body, random):
+    """Takes some fields from `body`: rules that span fields refuse most fully generated ones."""
+    if not isinstance(body, dict) or valid_body is None:
+        return body
+    return valid_body | {name: value for name, value in body.items() if random.random() < 0.5}
+
+
 def build_arguments(case, client):
     """Converts `case` for `client`, which supplies the Authorization header itself."""
     arguments = case.as_transport_kwargs(base_url=str(client.base_url))
@@ -100,10 +108,12 @@ def test_no_server_error(company, method, path):
     @given(
         case=st.one_of(operation.as_strategy(generation_mode=mode) for mode in GenerationMode),
         has_real_values=st.sampled_from([True, True, True, False]),
+        random=st.randoms(use_true_random=True),
     )
-    def check_case(case, has_real_values):
+    def check_case(case, has_real_values, random):
         if has_real_values:
-            case.body = insert_real_values(company, case.body)
+            body = insert_real_values(company, case.body)
+            case.body = mix_with_valid_body(body, build_body(company, request), random)
             case.query = insert_real_values(company, case.query)
         arguments = build_arguments(case, client)
         if has_real_values:
