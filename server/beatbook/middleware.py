@@ -7,6 +7,8 @@ from beatbook.errors import API_NAME_HEADER, create_error_response
 MAX_BODY_BYTES = 1024 * 1024
 MAX_UPLOAD_BODY_BYTES = 21 * 1024 * 1024
 UPLOAD_PATH_PREFIXES = ("/media", "/imports")
+# Without no-store, the phone's HTTP cache would keep replies after sign-out.
+RESPONSE_HEADERS = {**API_NAME_HEADER, "cache-control": "private, no-store"}
 
 
 def _create_size_error(max_bytes: int) -> HTTPException:
@@ -15,7 +17,7 @@ def _create_size_error(max_bytes: int) -> HTTPException:
 
 
 class ApiMiddleware:
-    """Adds the `X-Api-Name` header to every response and limits the request body size."""
+    """Adds RESPONSE_HEADERS to every response and limits the request body size."""
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
@@ -41,9 +43,9 @@ class ApiMiddleware:
                 raise _create_size_error(max_bytes)
             return message
 
-        async def send_with_api_name(message: Message) -> None:
+        async def send_with_headers(message: Message) -> None:
             if message["type"] == "http.response.start":
-                MutableHeaders(scope=message).update(API_NAME_HEADER)
+                MutableHeaders(scope=message).update(RESPONSE_HEADERS)
             await send(message)
 
-        await self.app(scope, receive_within_limit, send_with_api_name)
+        await self.app(scope, receive_within_limit, send_with_headers)

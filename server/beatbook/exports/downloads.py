@@ -31,7 +31,6 @@ def create_download(table: Table, stem: str, file_format: FileFormat) -> Streami
         file.close()
         raise
     headers = {
-        "cache-control": "private, no-store",
         "content-disposition": f'attachment; filename="{stem}.{file_format}"',
         "content-length": str(file.tell()),
     }

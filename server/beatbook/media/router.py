@@ -12,7 +12,7 @@ from beatbook.media.schemas import MediaRead
 from beatbook.media.storage import get_media_path
 
 # no-store keeps a file out of HTTP caches, which would outlive the reader's access.
-DOWNLOAD_HEADERS = {"cache-control": "private, no-store", "x-content-type-options": "nosniff"}
+DOWNLOAD_HEADERS = {"x-content-type-options": "nosniff"}
 
 router = APIRouter(tags=["media"])
 

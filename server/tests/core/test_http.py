@@ -63,3 +63,9 @@ def test_invalid_list_parameter_is_refused_by_field(executive_client, params):
 
     assert get_error(response) == (422, "validation_failed")
     assert list(response.json()["fields"]) == list(params)
+
+
+def test_reply_forbids_http_caching(executive_client):
+    response = executive_client.get("/sync")
+
+    assert response.headers["cache-control"] == "private, no-store"
