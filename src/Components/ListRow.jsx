@@ -4,6 +4,7 @@ import AppText from "./AppText";
 import Icon from "./Icon";
 import IconBadge from "./IconBadge";
 import Touchable from "./Touchable";
+import useIsNarrow from "./useIsNarrow";
 
 /**
  * `value` and `trailing` are part of the pressable area. `action` is a control of its own and is
@@ -26,11 +27,12 @@ const ListRow = ({
     children,
 }) => {
     const Container = onPress ? Touchable : View;
+    const hasRoomForIcon = !useIsNarrow() || !(value || trailing || action);
 
     return (
         <View style={[styles.row, style]}>
             <Container {...(onPress && { onPress, label })} style={styles.main}>
-                {icon ? <IconBadge icon={icon} tone={tone} /> : leading}
+                {icon && hasRoomForIcon ? <IconBadge icon={icon} tone={tone} /> : leading}
                 <View style={styles.text}>
                     {overline ? (
                         <AppText variant="caption" color="textSecondary">

@@ -137,7 +137,7 @@ test("the head reads the evidence of an off-site check-in and marks it reviewed"
     await expect(page.getByRole("dialog").getByText("Met the owner at the godown")).toBeVisible();
     await pressButton(page, "Mark reviewed");
 
-    await expect(getVisibleText(page, "Nothing needs your attention.")).toBeVisible();
+    await expect(getVisibleText(page, "Nothing needs your attention")).toBeVisible();
 });
 
 test("dragging the handle up expands the roster sheet", async ({ company, openApp }) => {

@@ -3,7 +3,7 @@
 const MIN_SCALE = 4;
 const MAX_SCALE = 800_000;
 const MAX_FIT_SCALE = 60_000;
-const FIT_PADDING_PX = 36;
+const FIT_PADDING_PX = 44;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 const clampScale = (scale, maximum) => Math.min(Math.max(scale, MIN_SCALE), maximum);

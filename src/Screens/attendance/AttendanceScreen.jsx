@@ -26,7 +26,7 @@ const DayWithoutDuty = ({ day, isToday, onShowPreviousDay }) =>
     ) : (
         <EmptyState
             icon="calendar"
-            title={isToday ? "The day hasn't been started." : `No duty on ${formatDate(day.date)}.`}
+            title={isToday ? "The day hasn't been started" : `No duty on ${formatDate(day.date)}`}
             message="Hours, route and visits appear here for each day on duty."
             action={{ label: "Previous day", variant: "outline", onPress: onShowPreviousDay }}
         />

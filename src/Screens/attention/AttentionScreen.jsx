@@ -52,12 +52,12 @@ const AttentionRow = ({ item, onOpen, onToggleReview }) => {
 
 const EmptyList = ({ isReviewed }) =>
     isReviewed ? (
-        <EmptyState icon="archive" title="Nothing has been reviewed yet." />
+        <EmptyState icon="archive" title="Nothing has been reviewed yet" />
     ) : (
         <EmptyState
             icon="check-circle"
             tone="success"
-            title="Nothing needs your attention."
+            title="Nothing needs your attention"
             message="Off-site check-ins, missing reports and other exceptions appear here."
         />
     );

@@ -5,6 +5,7 @@ import IconButton from "../../Components/IconButton";
 import StatusChip from "../../Components/StatusChip";
 import TimelineRow from "../../Components/TimelineRow";
 import UploadChip from "../../Components/UploadChip";
+import useIsNarrow from "../../Components/useIsNarrow";
 import {
     formatDistance,
     formatRoundedMoney,
@@ -41,6 +42,9 @@ const StopRow = ({ stop, isToday, isNext, onShowOptions, ...rowProps }) => {
     const isOpen = useOpenVisit()?.customerId === customer.id && isToday;
     const { label, tone, icon } = STATUS_STYLES[status];
     const isActionable = isToday && status === "PENDING";
+    const isNarrow = useIsNarrow();
+    // On a narrow phone the whole row, which also checks in, stands in for the button.
+    const hasButton = isNext && !isNarrow;
 
     const subtitles = {
         VISITED: () => describeVisit(stop),
@@ -61,10 +65,11 @@ const StopRow = ({ stop, isToday, isNext, onShowOptions, ...rowProps }) => {
             icon={icon}
             tone={isNext ? "primary" : tone}
             isFilled={isNext || isOpen}
+            overline={isNext && isNarrow && "Next stop. Tap to check in."}
             title={customer.name}
             subtitle={subtitles[status]()}
             trailing={
-                !isNext && (
+                !(isNext || (isNarrow && isActionable)) && (
                     <UploadChip uploadStatus={stop.uploadStatus}>
                         <StatusChip label={isOpen ? "In a visit" : label} tone={tone} />
                     </UploadChip>
@@ -73,8 +78,8 @@ const StopRow = ({ stop, isToday, isNext, onShowOptions, ...rowProps }) => {
             onPress={isActionable || isOpen ? openVisit : openCustomer}
             action={
                 isActionable && (
-                    <View style={[styles.actions, !isNext && styles.afterChip]}>
-                        {isNext && <Button isCompact label="Check in" onPress={openVisit} />}
+                    <View style={[styles.actions, !hasButton && styles.afterChip]}>
+                        {hasButton && <Button isCompact label="Check in" onPress={openVisit} />}
                         <IconButton
                             icon="more-vertical"
                             color="textSecondary"

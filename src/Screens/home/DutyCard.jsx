@@ -36,7 +36,7 @@ const describeDay = ({ isOnDuty, figures, stopCount }) => {
     if (sessions.length === 0) {
         return {
             chip: { label: "Off duty", icon: "moon" },
-            headline: "Ready to start?",
+            headline: "Not started",
             detail:
                 stopCount > 0 ? `${formatCount(stopCount, "stop")} planned` : "No stops planned",
         };

@@ -5,6 +5,7 @@ import CacheState from "../../Components/CacheState";
 import HeaderChip from "../../Components/HeaderChip";
 import Screen from "../../Components/Screen";
 import SectionTitle from "../../Components/SectionTitle";
+import useIsNarrow from "../../Components/useIsNarrow";
 import { formatDate, joinDetails } from "../../Config/formatters";
 import { getHour, toMonth } from "../../Domain/dates";
 import SideMenu from "../../Routes/SideMenu";
@@ -61,6 +62,7 @@ const HomeScreen = ({ navigation }) => {
     const { stops } = useBeat(today);
     const beatName = useBeatName(stops);
     const [isMenuOpen, setIsMenuOpen] = useState(false);
+    const greeting = useIsNarrow() ? "Hi" : getGreeting(getHour(Date.now()));
     usePermissionsIntroduction();
 
     return (
@@ -68,7 +70,7 @@ const HomeScreen = ({ navigation }) => {
             isOverlapping
             title={
                 <>
-                    {getGreeting(getHour(Date.now()))},{" "}
+                    {greeting},{" "}
                     <AppText variant="heading" color="accent">
                         {user.name.split(" ")[0]}
                     </AppText>

@@ -3,6 +3,14 @@ import { formatDate } from "../../Config/formatters";
 import { countDays } from "../../Domain/dates";
 import { findFirstOverlapDate, MAX_LEAVE_DAY_COUNT } from "../../Domain/leave";
 
+/** Names the first date of `range` that one of `requests` already covers. Null without one. */
+export const describeOverlap = (requests, range) => {
+    const overlapDate = findFirstOverlapDate(requests, range);
+    return (
+        overlapDate && `You already have leave on ${formatDate(overlapDate)}. Choose other dates.`
+    );
+};
+
 const findRangeError = (requests, range) => {
     const dayCount = countDays(range.from, range.to);
     if (dayCount < 1) {
@@ -11,10 +19,7 @@ const findRangeError = (requests, range) => {
     if (dayCount > MAX_LEAVE_DAY_COUNT) {
         return `One request covers up to ${MAX_LEAVE_DAY_COUNT} days.`;
     }
-    const overlapDate = findFirstOverlapDate(requests, range);
-    return (
-        overlapDate && `You already have leave on ${formatDate(overlapDate)}. Choose other dates.`
-    );
+    return describeOverlap(requests, range);
 };
 
 /** Returns the schema of a new request by a user who already has `requests`. */

@@ -10,7 +10,7 @@ const EmptyTeam = () => {
     return (
         <EmptyState
             icon="users"
-            title="Nobody reports to you yet."
+            title="Nobody reports to you yet"
             message={!isAdmin && "Ask your administrator to make you your executives' supervisor."}
             action={
                 isAdmin && { label: "Add users", onPress: () => navigation.navigate("AdminUsers") }

@@ -27,7 +27,7 @@ const describeDiscard = dependantTitles => {
 };
 
 /** `row` holds the `ListRow` props of the upload that the server refused with `error`. */
-const FailedUploadCard = ({ row, error, dependantTitles = [], onRetry, onDiscard }) => {
+const FailedUploadCard = ({ row, error, messages, dependantTitles = [], onRetry, onDiscard }) => {
     const { confirmAction } = useOverlay();
     const withErrorToast = useErrorToast();
 
@@ -48,7 +48,7 @@ const FailedUploadCard = ({ row, error, dependantTitles = [], onRetry, onDiscard
         <Card variant="rows">
             <ListRow {...row} tone="error" trailing={<UploadChip uploadStatus="FAILED" />} />
             <View style={styles.details}>
-                <AppText>{getErrorMessage(error)}</AppText>
+                <AppText>{getErrorMessage(error, messages)}</AppText>
                 <ButtonRow>
                     <Button variant="dangerTint" label="Discard" onPress={discardUpload} />
                     <Button variant="outline" label="Retry" onPress={onRetry} />

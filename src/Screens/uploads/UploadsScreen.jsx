@@ -11,7 +11,9 @@ import UploadChip from "../../Components/UploadChip";
 import { formatDateTime } from "../../Config/formatters";
 import { dependsOnFailedEntry, findDependants } from "../../Domain/uploadDependencies";
 import { useAccount } from "../../Stores/ServicesContext";
+import { useRecords } from "../../Stores/useRecords";
 import { usePingEntries, useSyncedAt, useWriteEntries } from "../../Stores/useSyncStatus";
+import { describeOverlap } from "../leave/leaveSchema";
 import describeEntry from "./describeEntry";
 import FailedUploadCard from "./FailedUploadCard";
 
@@ -26,6 +28,9 @@ const describeRoute = ([firstEntry]) => ({
 
 const FailedUploads = ({ failedWrites, failedPings }) => {
     const { uploadQueue, pingQueue } = useAccount();
+    const leaveRequests = useRecords("leaveRequests");
+    const getMessages = ({ kind, body }) =>
+        kind === "leave" ? { leave_overlap: describeOverlap(leaveRequests, body) } : {};
 
     return (
         <>
@@ -35,6 +40,7 @@ const FailedUploads = ({ failedWrites, failedPings }) => {
                     key={entry.id}
                     row={describeEntry(entry)}
                     error={entry.error}
+                    messages={getMessages(entry)}
                     dependantTitles={findDependants(entry.id, uploadQueue.getEntries()).map(
                         dependant => describeEntry(dependant).title,
                     )}

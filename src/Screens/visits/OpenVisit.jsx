@@ -10,6 +10,7 @@ import Screen from "../../Components/Screen";
 import TextBox from "../../Components/TextBox";
 import TileGrid from "../../Components/TileGrid";
 import useErrorToast from "../../Components/useErrorToast";
+import useIsNarrow from "../../Components/useIsNarrow";
 import { MAX_NOTES_LENGTH, OFF_SITE_DISTANCE_M } from "../../Config/constants";
 import {
     formatCount,
@@ -55,11 +56,12 @@ const getPositionChip = ({ checkInLat, distanceFromCustomerM }) => {
 
 const VisitChips = ({ visit }) => {
     const duration = formatDuration(useNow() - Date.parse(visit.checkInAt));
+    const prefix = useIsNarrow() ? "" : "Checked in ";
     return (
         <ChipRow>
             <HeaderChip
                 icon="clock"
-                label={`Checked in ${formatTime(visit.checkInAt)} · ${duration}`}
+                label={`${prefix}${formatTime(visit.checkInAt)} · ${duration}`}
             />
             <HeaderChip {...getPositionChip(visit)} />
         </ChipRow>

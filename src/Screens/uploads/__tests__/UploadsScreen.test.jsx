@@ -40,3 +40,20 @@ test("the confirmation to discard names the entry's dependants", async () => {
 
     expect(await screen.findByText(/deleted too:\s+• Order · ₹300/)).toBeOnTheScreen();
 });
+
+test("refused leave names the date that overlaps", async () => {
+    const body = { id: "leave-2", from: "2027-03-01", to: "2027-03-03" };
+    await renderApp({
+        route: "Uploads",
+        sync: {
+            leaveRequests: [
+                { id: "leave-1", from: "2027-03-02", to: "2027-03-02", status: "APPROVED" },
+            ],
+        },
+        routes: { "POST /leave": replyWithError(409, "leave_overlap") },
+        prepare: ({ uploadQueue }) =>
+            uploadQueue.enqueue({ kind: "leave", recordId: body.id, body, record: body }),
+    });
+
+    expect(await screen.findByText(/You already have leave on Tue 2 Mar/)).toBeOnTheScreen();
+});
