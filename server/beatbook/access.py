@@ -35,7 +35,7 @@ AdminCaller = Annotated[Caller, Depends(require_admin)]
 SupervisorCaller = Annotated[Caller, Depends(require_supervisor)]
 
 
-def _build_membership(column: SQLColumnExpression[UUID], ids: Select[UUID]) -> ColumnElement[bool]:
+def build_membership(column: SQLColumnExpression[UUID], ids: Select[UUID]) -> ColumnElement[bool]:
     # Unlike IN, = ANY(ARRAY(...)) is evaluated once and then drives an index on `column`.
     return column == any_(func.array(ids.correlate(None).scalar_subquery()))
 
@@ -47,7 +47,7 @@ def build_user_scope(caller: Caller, user_id: SQLColumnExpression[UUID]) -> Colu
     if caller.role == Role.SE:
         return user_id == caller.id
     user_ids = select(User.id).where(or_(User.id == caller.id, User.supervisor_id == caller.id))
-    return _build_membership(user_id, user_ids)
+    return build_membership(user_id, user_ids)
 
 
 def select_visible_users(caller: Caller) -> Select[User]:
@@ -75,7 +75,7 @@ def build_territory_scope(
     if caller.role == Role.ADMIN:
         return true()
     territory_ids = select_territory_ids(build_user_scope(caller, UserTerritory.user_id))
-    return _build_membership(territory_id, territory_ids)
+    return build_membership(territory_id, territory_ids)
 
 
 def select_visible_customers(caller: Caller) -> Select[Customer]:

@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, select
 from sqlalchemy.orm import Session
 
-from beatbook.access import build_user_scope, get_visible_user
+from beatbook.access import build_membership, build_user_scope, get_visible_user
 from beatbook.activity_dates import check_activity_date
 from beatbook.auth.dependencies import Caller
 from beatbook.coaching.models import CoachingCall, CoachingParticipant
@@ -41,7 +41,13 @@ def create_coaching_call(
 
 
 def _build_participant_filter(user_id: UUID) -> ColumnElement[bool]:
-    return CoachingCall.participants.any(CoachingParticipant.user_id == user_id)
+    call_ids = select(CoachingParticipant.coaching_call_id).filter_by(user_id=user_id)
+    return build_membership(CoachingCall.id, call_ids)
+
+
+def build_involvement_filter(user_id: UUID) -> ColumnElement[bool]:
+    """Matches the calls that `user_id` wrote and those that name `user_id`."""
+    return (CoachingCall.user_id == user_id) | _build_participant_filter(user_id)
 
 
 def _select_readable_calls(caller: Caller) -> Select[CoachingCall]:
@@ -53,13 +59,10 @@ def _select_readable_calls(caller: Caller) -> Select[CoachingCall]:
 def select_coaching_calls(
     session: Session, caller: Caller, query: RecordQuery
 ) -> Select[CoachingCall]:
-    """`query.user_id` matches the calls that the user wrote and those that name the user."""
     statement = _select_readable_calls(caller).where(build_date_filter(CoachingCall, query))
     if query.user_id:
         user = get_visible_user(session, caller, query.user_id)
-        statement = statement.where(
-            (CoachingCall.user_id == user.id) | _build_participant_filter(user.id)
-        )
+        statement = statement.where(build_involvement_filter(user.id))
     return statement
 
 

@@ -12,10 +12,11 @@ class CompetitorRecord(PhotoRecord):
     __tablename__ = "competitor_records"
     __table_args__ = (
         Index(None, "user_id", "date", "created_at", "id"),
+        Index(None, "customer_id", "date", "created_at", "id"),
         Index(None, "date", "created_at", "id"),
     )
 
-    customer_id: Mapped[UUID | None] = mapped_column(ForeignKey("customers.id"), index=True)
+    customer_id: Mapped[UUID | None] = mapped_column(ForeignKey("customers.id"))
     brand: Mapped[str]
     product: Mapped[str]
     price: Mapped[Decimal | None]

@@ -18,10 +18,11 @@ class Feedback(PhotoRecord):
     __tablename__ = "feedback"
     __table_args__ = (
         Index(None, "user_id", "date", "created_at", "id"),
+        Index(None, "customer_id", "date", "created_at", "id"),
         Index(None, "date", "created_at", "id"),
     )
 
-    customer_id: Mapped[UUID] = mapped_column(ForeignKey("customers.id"), index=True)
+    customer_id: Mapped[UUID] = mapped_column(ForeignKey("customers.id"))
     item_id: Mapped[UUID | None] = mapped_column(ForeignKey("items.id"))
     kind: Mapped[FeedbackKind]
     text: Mapped[str]

@@ -35,6 +35,7 @@ class LeaveRequest(IdempotentRecord):
         ),
         Index(None, "user_id", "end_date"),
         Index(None, "end_date"),
+        Index(None, "start_date", "id"),
         Index(None, "approver_id", postgresql_where=text("status = 'PENDING'")),
     )
 

@@ -3,13 +3,19 @@
 import datetime as dt
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, exists, func, or_, select, tuple_, union
+from sqlalchemy import ColumnElement, Select, exists, func, or_, select, tuple_
 from sqlalchemy.orm import aliased
 
-from beatbook.access import build_team_scope, build_territory_scope, select_visible_customers
+from beatbook.access import (
+    build_membership,
+    build_team_scope,
+    build_territory_scope,
+    select_visible_customers,
+)
 from beatbook.auth.dependencies import Caller
 from beatbook.catalogue.models import Category, Item
 from beatbook.coaching.models import CoachingCall, CoachingParticipant
+from beatbook.coaching.service import build_involvement_filter
 from beatbook.company_time import ONE_DAY, format_month, get_previous_month
 from beatbook.competitors.models import CompetitorRecord
 from beatbook.customers.models import Customer, Territory
@@ -63,14 +69,10 @@ def _select_newest(
 ) -> Select[Any]:
     newest_first = (model.date.desc(), model.created_at.desc(), model.id.desc())
     ids = select(model.id).where(condition).order_by(*newest_first).limit(RECENT_RECORD_COUNT)
-    return select(model).where(model.id.in_(ids.correlate(None))).order_by(*newest_first)
+    return select(model).where(build_membership(model.id, ids)).order_by(*newest_first)
 
 
 def _select_coaching_calls(caller: Caller) -> Select[*tuple[Any, ...]]:
-    call_ids = union(
-        select(CoachingCall.id).filter_by(user_id=caller.id).correlate(None),
-        select(CoachingParticipant.coaching_call_id).filter_by(user_id=caller.id),
-    )
     # Selected only for the checksum, so that renaming a participant changes it.
     participant_names = (
         select(User.name)
@@ -78,7 +80,7 @@ def _select_coaching_calls(caller: Caller) -> Select[*tuple[Any, ...]]:
         .where(CoachingParticipant.coaching_call_id == CoachingCall.id)
         .order_by(User.id)
     )
-    return _select_newest(CoachingCall, CoachingCall.id.in_(call_ids)).add_columns(
+    return _select_newest(CoachingCall, build_involvement_filter(caller.id)).add_columns(
         func.array(participant_names.scalar_subquery()).label("participant_names")
     )
 

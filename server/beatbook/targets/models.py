@@ -13,6 +13,6 @@ class Target(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
-    month: Mapped[str]  # YYYY-MM
+    month: Mapped[str] = mapped_column(index=True)  # YYYY-MM
     value_target: Mapped[Decimal]
     visit_target: Mapped[int]
