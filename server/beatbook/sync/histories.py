@@ -31,15 +31,22 @@ def _select_customers_with_history(caller: Caller, today: dt.date) -> Subquery:
     planned_ids = (
         select(BeatStop.customer_id).join(BeatPlan).where(build_recent_plan_filter(caller, today))
     )
+    # LIMIT keeps this an index lookup per customer; a join is planned as a scan of all versions.
+    history = (
+        select(CustomerHistoryVersion.version)
+        .where(CustomerHistoryVersion.customer_id == Customer.id)
+        .limit(1)
+        .lateral()
+    )
     last_id_byte = func.get_byte(func.uuid_send(Customer.id), 15, type_=Integer)
     return (
         select(
             Customer.id,
             Customer.name,
-            CustomerHistoryVersion.version,
+            history.c.version,
             (last_id_byte % BUCKET_COUNT).label("bucket"),
         )
-        .join(CustomerHistoryVersion)
+        .join_from(Customer, history, true())
         .where(
             build_territory_scope(caller, Customer.territory_id),
             or_(Customer.territory_id.in_(own_territory_ids), Customer.id.in_(planned_ids)),

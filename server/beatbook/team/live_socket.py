@@ -7,6 +7,7 @@ from fastapi import WebSocket, WebSocketDisconnect, status
 from fastapi.security.utils import get_authorization_scheme_param
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from beatbook.auth.tokens import InvalidAccessTokenError
 from beatbook.database import AUTOCOMMIT_POOL_SIZE
@@ -60,5 +61,5 @@ async def serve_live_socket(socket: WebSocket) -> None:
             await _push_changes(socket)
         except ApiError as error:
             await socket.close(status.WS_1008_POLICY_VIOLATION, error.code)
-        except OperationalError:
+        except (OperationalError, PoolTimeoutError):
             await socket.close(status.WS_1013_TRY_AGAIN_LATER, "database_unavailable")
