@@ -82,7 +82,7 @@ export const createApiClient = ({
         httpClient.get("/health", { timeout: HEALTH_TIMEOUT_MS }).catch(() => null);
 
     return {
-        get: (url, params) => sendRequest({ method: "get", url, params }),
+        get: (url, params, options) => sendRequest({ method: "get", url, params, ...options }),
         post: (url, data) => sendRequest({ method: "post", url, data }),
         put: (url, data) => sendRequest({ method: "put", url, data }),
         patch: (url, data) => sendRequest({ method: "patch", url, data }),

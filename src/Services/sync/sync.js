@@ -1,8 +1,10 @@
 import { createStore } from "zustand/vanilla";
-import { SECOND_MS, SYNC_INTERVAL_MS } from "../../Config/constants";
+import { MINUTE_MS, SECOND_MS, SYNC_INTERVAL_MS } from "../../Config/constants";
 import { createSerialExecutor } from "../storage/serialExecutor";
 
 const RETRY_INTERVAL_MS = 20 * SECOND_MS;
+/** On Android the timeout covers the reply's body, and a large catalogue takes minutes on 2G. */
+const REQUEST_OPTIONS = { timeout: 3 * MINUTE_MS };
 
 /** Keeps `cache` current. `store` holds `isSyncing` and the `error` of the last attempt. */
 export const createSync = ({ api, cache, uploadQueue }) => {
@@ -18,7 +20,8 @@ export const createSync = ({ api, cache, uploadQueue }) => {
         try {
             // Only a sync that starts after an acknowledgement is certain to include its record.
             const acknowledgedEntries = uploadQueue.getAcknowledgedEntries();
-            await cache.storeReply(await api.get("/sync", { since: cache.getSince() }));
+            const reply = await api.get("/sync", { since: cache.getSince() }, REQUEST_OPTIONS);
+            await cache.storeReply(reply);
             await uploadQueue.removeEntries(acknowledgedEntries);
         } catch (syncError) {
             error = syncError;
