@@ -1,15 +1,13 @@
-import { FlashList } from "@shopify/flash-list";
 import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radius, shadow, spacing } from "../Config/theme";
 import Divider from "./Divider";
+import FilteredList from "./FilteredList";
 import useFocusedInputScroll from "./useFocusedInputScroll";
 import useRefreshControl from "./useRefreshControl";
 
 const getRecordId = record => record.id;
-// A filtered list must restart from its first row, not keep the previous row in view.
-const SCROLL_ANCHORING = { disabled: true };
 
 /**
  * A virtualised list. `variant` "card" draws all rows as one white card with dividers, and
@@ -48,7 +46,7 @@ const CardList = ({
         );
 
     return (
-        <FlashList
+        <FilteredList
             ref={listRef}
             tabIndex={0}
             data={data}
@@ -58,9 +56,7 @@ const CardList = ({
             ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
             ListEmptyComponent={empty}
             refreshControl={refreshControl}
-            maintainVisibleContentPosition={SCROLL_ANCHORING}
             onEndReachedThreshold={0.5}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={{
                 paddingHorizontal: spacing.lg,
                 paddingTop: spacing.md,

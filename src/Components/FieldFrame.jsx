@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { colors, radius, sizes, spacing } from "../Config/theme";
+import { colors, fonts, radius, sizes, spacing, typography } from "../Config/theme";
 import AppText from "./AppText";
 import Icon from "./Icon";
 
@@ -43,6 +43,16 @@ export const controlStyles = StyleSheet.create({
         borderWidth: 1,
         borderColor: colors.borderStrong,
         backgroundColor: colors.surface,
+    },
+    input: {
+        flex: 1,
+        minWidth: 0,
+        minHeight: sizes.touchTarget,
+        paddingHorizontal: spacing.md,
+        paddingVertical: 0,
+        fontFamily: fonts.regular,
+        fontSize: typography.body.fontSize,
+        color: colors.text,
     },
     focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
     invalid: { borderColor: colors.error },

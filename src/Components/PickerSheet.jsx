@@ -1,24 +1,23 @@
-import { FlashList } from "@shopify/flash-list";
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../Config/theme";
-import { createSearchIndex, searchRecords } from "../Domain/search";
+import { useSearch } from "../Stores/useSearch";
 import BottomSheet from "./BottomSheet";
 import Button from "./Button";
 import EmptyState from "./EmptyState";
+import FilteredList from "./FilteredList";
+import NoMatchState from "./NoMatchState";
 import OptionRow from "./OptionRow";
 import SearchField from "./SearchField";
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 7;
-const SCROLL_ANCHORING = { disabled: true };
 
 const getOptionKey = option => String(option.value);
 const getOptionText = option => `${option.label} ${option.description ?? ""}`;
 
 const SearchableOptions = ({ options, renderOption, searchPlaceholder }) => {
     const [query, setQuery] = useState("");
-    const index = useMemo(() => createSearchIndex(options, getOptionText), [options]);
-    const matches = useMemo(() => searchRecords(index, query), [index, query]);
+    const matches = useSearch(options, getOptionText, query);
 
     return (
         <>
@@ -30,22 +29,14 @@ const SearchableOptions = ({ options, renderOption, searchPlaceholder }) => {
                     onChangeText={setQuery}
                 />
             </View>
-            <FlashList
+            <FilteredList
                 // A new query remounts the list, which returns it to the first match.
                 key={query}
                 data={matches}
                 keyExtractor={getOptionKey}
                 renderItem={({ item }) => renderOption(item)}
-                maintainVisibleContentPosition={SCROLL_ANCHORING}
-                keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.list}
-                ListEmptyComponent={
-                    <EmptyState
-                        icon="search"
-                        title="No match"
-                        message="Check the spelling or try fewer letters."
-                    />
-                }
+                ListEmptyComponent={<NoMatchState />}
             />
         </>
     );

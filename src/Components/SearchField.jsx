@@ -1,5 +1,6 @@
 import { StyleSheet, TextInput, View } from "react-native";
-import { colors, fonts, radius, sizes, spacing, typography } from "../Config/theme";
+import { colors, radius } from "../Config/theme";
+import { controlStyles } from "./FieldFrame";
 import Icon from "./Icon";
 import IconButton from "./IconButton";
 
@@ -20,7 +21,7 @@ const SearchField = ({ value, onChangeText, placeholder = "Search", variant = "h
             autoCapitalize="none"
             autoCorrect={false}
             enterKeyHint="search"
-            style={styles.input}
+            style={controlStyles.input}
         />
         {value ? (
             <IconButton icon="x" label="Clear search" onPress={() => onChangeText("")} />
@@ -37,16 +38,6 @@ const styles = StyleSheet.create({
         backgroundColor: colors.surface,
     },
     outlined: { borderWidth: 1, borderColor: colors.borderStrong },
-    input: {
-        flex: 1,
-        minWidth: 0,
-        minHeight: sizes.touchTarget,
-        paddingHorizontal: spacing.md,
-        paddingVertical: 0,
-        fontFamily: fonts.regular,
-        fontSize: typography.body.fontSize,
-        color: colors.text,
-    },
 });
 
 export default SearchField;

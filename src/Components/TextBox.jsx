@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
-import { colors, fonts, sizes, spacing, typography } from "../Config/theme";
+import { colors, spacing } from "../Config/theme";
 import AppText from "./AppText";
 import FieldFrame, { controlStyles } from "./FieldFrame";
 import IconButton from "./IconButton";
@@ -60,7 +60,7 @@ const TextBox = ({
                         setIsFocused(false);
                         onBlur?.(event);
                     }}
-                    style={[styles.input, isMultiline && styles.multiline]}
+                    style={[controlStyles.input, isMultiline && styles.multiline]}
                     {...(isPassword && PASSWORD_PROPS)}
                     {...inputProps}
                 />
@@ -78,16 +78,7 @@ const TextBox = ({
 
 const styles = StyleSheet.create({
     prefix: { marginLeft: spacing.md, marginRight: -spacing.xs },
-    input: {
-        flex: 1,
-        minWidth: 0,
-        minHeight: sizes.touchTarget,
-        paddingHorizontal: spacing.md,
-        paddingVertical: 0,
-        fontFamily: fonts.regular,
-        fontSize: typography.body.fontSize,
-        color: colors.text,
-    },
+
     multiline: {
         minHeight: 88,
         maxHeight: 160,

@@ -18,7 +18,11 @@ export const MAX_REMARKS_LENGTH = 500;
 export const MAX_REASON_LENGTH = 500;
 export const MAX_NOTES_LENGTH = 2000;
 export const MAX_NAME_LENGTH = 200;
+export const MAX_CODE_LENGTH = 50;
+export const MAX_EMAIL_LENGTH = 254;
 export const MAX_PHONE_LENGTH = 50;
+export const MAX_ADDRESS_LENGTH = 500;
+export const MAX_UNIT_LENGTH = 50;
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 128;
 

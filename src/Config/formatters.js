@@ -3,7 +3,7 @@ import { setCompanyTimeZone } from "../Domain/dates";
 import { MINUTE_MS } from "./constants";
 
 /** Keeps a figure and its unit on one line. */
-const NO_BREAK_SPACE = "\u00A0";
+export const NO_BREAK_SPACE = "\u00A0";
 
 const createNumberFormats = currency => {
     const locale = currency === "INR" ? "en-IN" : "en";
@@ -68,21 +68,29 @@ export const formatTime = instant => moment(instant).format(`h:mm${NO_BREAK_SPAC
 export const formatDate = date =>
     moment(date).format(moment().isSame(date, "year") ? "ddd D MMM" : "ddd D MMM YYYY");
 
+/** "9:12 am – 6:04 pm", or "Since 9:12 am" without `endAt`. */
+export const formatTimeRange = (startAt, endAt) =>
+    endAt ? `${formatTime(startAt)} – ${formatTime(endAt)}` : `Since ${formatTime(startAt)}`;
+
+/** "Tue 12 Jan, 9:12 am" */
+export const formatFullDateTime = instant => `${formatDate(instant)}, ${formatTime(instant)}`;
+
 /** "9:12 am" for today, otherwise "Tue 12 Jan, 9:12 am". */
 export const formatDateTime = instant =>
-    moment().isSame(instant, "day")
-        ? formatTime(instant)
-        : `${formatDate(instant)}, ${formatTime(instant)}`;
+    moment().isSame(instant, "day") ? formatTime(instant) : formatFullDateTime(instant);
+
+/** "18 Jan" */
+export const formatShortDate = date => moment(date).format("D MMM");
 
 /** "18 Jan", "18–19 Jan", "30 Jan – 2 Feb" */
 export const formatDateRange = (startDate, endDate) => {
-    const end = moment(endDate).format("D MMM");
+    const end = formatShortDate(endDate);
     if (startDate === endDate) {
         return end;
     }
     return moment(startDate).isSame(endDate, "month")
         ? `${moment(startDate).format("D")}–${end}`
-        : `${moment(startDate).format("D MMM")} – ${end}`;
+        : `${formatShortDate(startDate)} – ${end}`;
 };
 
 /** "January 2027". Takes a month or a date. */

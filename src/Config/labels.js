@@ -1,3 +1,5 @@
+import { joinDetails } from "./formatters";
+
 // The words that users see for the API's enum values.
 
 export const ROLE_LABELS = { SE: "Sales executive", HEAD: "Area head", ADMIN: "Administrator" };
@@ -40,6 +42,16 @@ export const NON_VISIT_REASON_LABELS = {
     OTHER: "Other",
 };
 
+/** "End-of-day report", "Non-visit report · Training" */
+export const describeReport = ({ kind, nonVisitReason }) =>
+    joinDetails(REPORT_KIND_LABELS[kind], NON_VISIT_REASON_LABELS[nonVisitReason]);
+
 /** Converts a table of labels to the `[{value, label}]` options of a picker or a chip row. */
 export const toOptions = labels =>
     Object.entries(labels).map(([value, label]) => ({ value, label }));
+
+export const toUserOption = ({ id, name, employeeCode, role }) => ({
+    value: id,
+    label: name,
+    description: joinDetails(employeeCode, ROLE_LABELS[role]),
+});

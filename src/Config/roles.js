@@ -5,3 +5,5 @@ export const ADMIN_ROLES = ["ADMIN"];
 export const isAllowed = (user, { roles }) => roles?.includes(user.role) ?? true;
 
 export const isSupervisor = user => SUPERVISOR_ROLES.includes(user.role);
+
+export const isAdmin = user => ADMIN_ROLES.includes(user.role);

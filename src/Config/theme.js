@@ -23,21 +23,25 @@ export const colors = {
     transparent: "transparent",
 };
 
-/** Status tones and tile hues. Each `color` has a contrast of at least 4.5:1 on its `tint`. */
-export const tones = {
+const STATUS_TONES = {
     primary: { color: colors.primary, tint: colors.primaryTint },
     success: { color: colors.success, tint: "#E8F5E9" },
     warning: { color: colors.warning, tint: "#FEF3E2" },
     error: { color: colors.error, tint: "#FCEAEA" },
     neutral: { color: colors.textSecondary, tint: "#EDF0F5" },
+};
+
+/** Status tones and tile hues. Each `color` has a contrast of at least 4.5:1 on its `tint`. */
+export const tones = {
+    ...STATUS_TONES,
+    blue: STATUS_TONES.primary,
+    green: STATUS_TONES.success,
+    amber: STATUS_TONES.warning,
+    red: STATUS_TONES.error,
     indigo: { color: "#4F46E5", tint: "#ECEBFD" },
-    green: { color: colors.success, tint: "#E8F5E9" },
-    amber: { color: colors.warning, tint: "#FEF3E2" },
-    red: { color: colors.error, tint: "#FCEAEA" },
     cyan: { color: "#0E7490", tint: "#DFF4F8" },
     violet: { color: "#7C3AED", tint: "#F1EAFD" },
     pink: { color: "#BE185D", tint: "#FCE7F1" },
-    blue: { color: colors.primary, tint: colors.primaryTint },
 };
 
 // Android selects a custom font by family name alone, so each weight is its own family.

@@ -1,9 +1,7 @@
 import { getAutoCloseTime } from "./dates";
 import { isSessionOpen } from "./duty";
-import { isCounted } from "./records";
-
-const sortByTime = (records, field) =>
-    [...records].sort((first, second) => Date.parse(first[field]) - Date.parse(second[field]));
+import { findApprovedLeave } from "./leave";
+import { selectCountedOnDate, sortOldestFirst } from "./records";
 
 /** Adds the phone's records that the server lacks, and applies the changes still to upload. */
 const overlayRecords = (serverRecords = [], localRecords) => {
@@ -22,12 +20,8 @@ const overlayRecords = (serverRecords = [], localRecords) => {
  */
 export const mergeOwnDay = (serverDay, { leaveRequests, report, ...local }, date) => {
     const mergeCollection = name =>
-        overlayRecords(
-            serverDay?.[name],
-            local[name].filter(record => record.date === date && isCounted(record)),
-        );
-    const isApprovedForDate = ({ status, from, to }) =>
-        status === "APPROVED" && from <= date && date <= to;
+        overlayRecords(serverDay?.[name], selectCountedOnDate(local[name], date));
+
     return {
         date,
         route: [],
@@ -36,13 +30,13 @@ export const mergeOwnDay = (serverDay, { leaveRequests, report, ...local }, date
         ...serverDay,
         ...Object.fromEntries(Object.keys(local).map(name => [name, mergeCollection(name)])),
         report: serverDay?.report ?? report,
-        leave: serverDay?.leave ?? leaveRequests.find(isApprovedForDate) ?? null,
+        leave: serverDay?.leave ?? findApprovedLeave(leaveRequests, date) ?? null,
     };
 };
 
 /** Returns the day's visits in time order, each with its `number` and its `orders`. */
 export const numberVisits = ({ visits, orders }) =>
-    sortByTime(visits, "checkInAt").map((visit, index) => ({
+    sortOldestFirst(visits, "checkInAt").map((visit, index) => ({
         ...visit,
         number: index + 1,
         orders: orders.filter(order => order.visitId === visit.id),
@@ -50,7 +44,7 @@ export const numberVisits = ({ visits, orders }) =>
 
 /** Returns `{startAt, endAt}` over all `sessions`; `endAt` is null until the last one has ended. */
 export const getDutyInterval = sessions => {
-    const sortedSessions = sortByTime(sessions, "startAt");
+    const sortedSessions = sortOldestFirst(sessions, "startAt");
     return { startAt: sortedSessions[0].startAt, endAt: sortedSessions.at(-1).endAt ?? null };
 };
 
@@ -66,7 +60,7 @@ const getEndType = (session, isLastSession, now) => {
 
 /** Returns the day's events in time order, as `{key, type, at, session?, visit?, gap?}`. */
 export const buildTimeline = (day, now) => {
-    const sessions = sortByTime(day.sessions, "startAt");
+    const sessions = sortOldestFirst(day.sessions, "startAt");
     const sessionEvents = sessions.flatMap((session, index) => [
         {
             key: `start-${session.id}`,
@@ -91,7 +85,7 @@ export const buildTimeline = (day, now) => {
         ...day.gaps.map(gap => ({ key: `gap-${gap.startAt}`, type: "GAP", at: gap.startAt, gap })),
     ];
     // The sort is stable, so events at the same instant keep this order.
-    return sortByTime(
+    return sortOldestFirst(
         [...sessionEvents.slice(0, -1), ...activityEvents, ...sessionEvents.slice(-1)],
         "at",
     );

@@ -1,5 +1,4 @@
 import { getAutoCloseTime } from "./dates";
-import { isCounted } from "./records";
 
 export const isSessionOpen = (session, now) =>
     !session.endAt && now < getAutoCloseTime(session.startAt);
@@ -13,15 +12,3 @@ export const computeDutyDurationMs = (sessions, now) =>
 
 export const findOpenVisit = (visits, session) =>
     visits.find(visit => visit.sessionId === session?.id && !visit.checkOutAt) ?? null;
-
-/** Returns the report in force on `date`, or null. A visit supersedes a non-visit report. */
-export const findReportInForce = (reports, visits, date) => {
-    const hasVisits = visits.some(visit => visit.date === date && isCounted(visit));
-    const isSuperseded = report =>
-        report.isSuperseded || (report.kind === "NON_VISIT" && hasVisits);
-    return (
-        reports.find(
-            report => report.date === date && isCounted(report) && !isSuperseded(report),
-        ) ?? null
-    );
-};

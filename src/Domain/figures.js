@@ -1,6 +1,6 @@
 import { toMonth } from "./dates";
 import { parseMoney, sumMoney } from "./money";
-import { isCounted } from "./records";
+import { isCounted, selectCountedOnDate } from "./records";
 
 /** Returns true for an order that is neither cancelled nor refused by the server. */
 export const isPlacedOrder = order => order.status !== "CANCELLED" && isCounted(order);
@@ -12,7 +12,7 @@ export const sumOrderValue = orders =>
 export const computeDayFigures = ({ visits, orders, date }) => {
     const dayOrders = orders.filter(order => order.date === date && isPlacedOrder(order));
     return {
-        visitCount: visits.filter(visit => visit.date === date && isCounted(visit)).length,
+        visitCount: selectCountedOnDate(visits, date).length,
         orderCount: dayOrders.length,
         orderValue: sumOrderValue(dayOrders),
     };

@@ -17,5 +17,5 @@ export const findFirstOverlapDate = (requests, { from, to }) =>
         .map(request => (request.from > from ? request.from : from))
         .sort()[0] ?? null;
 
-export const hasApprovedLeave = (requests, date) =>
-    requests.some(({ status, from, to }) => status === "APPROVED" && from <= date && date <= to);
+export const findApprovedLeave = (requests, date) =>
+    requests.find(({ status, from, to }) => status === "APPROVED" && from <= date && date <= to);

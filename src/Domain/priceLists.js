@@ -1,14 +1,3 @@
-import { z } from "zod";
-import { requireText } from "./formRules";
-
-export const MAX_VERSION_LENGTH = 50;
-
-export const priceListSchema = z.object({
-    version: requireText("Name this version."),
-    effectiveFrom: z.string(),
-    document: z.object({ mediaId: z.string(), uri: z.string() }, "Choose the PDF."),
-});
-
 const compareNewestFirst = (first, second) =>
     second.effectiveFrom.localeCompare(first.effectiveFrom) ||
     Date.parse(second.createdAt) - Date.parse(first.createdAt);
@@ -28,8 +17,11 @@ export const findNextPriceList = (priceLists, date) => {
 /** Returns "IN_FORCE", "SCHEDULED" or "REPLACED" for `priceList`, one of `priceLists`. */
 export const getPriceListStatus = (priceList, priceLists, today) => {
     const isFuture = priceList.effectiveFrom > today;
-    const winner = findPriceListInForce(priceLists, isFuture ? priceList.effectiveFrom : today);
-    if (winner.id !== priceList.id) {
+    const listInForce = findPriceListInForce(
+        priceLists,
+        isFuture ? priceList.effectiveFrom : today,
+    );
+    if (listInForce.id !== priceList.id) {
         return "REPLACED";
     }
     return isFuture ? "SCHEDULED" : "IN_FORCE";

@@ -27,6 +27,9 @@ export const mergeRecords = (cachedRecords, changes) => {
 /** Returns false for a record that the server refused, which therefore counts in no figure. */
 export const isCounted = record => record.uploadStatus !== "FAILED";
 
+export const selectCountedOnDate = (records, date) =>
+    records.filter(record => record.date === date && isCounted(record));
+
 export const indexById = records => new Map(records.map(record => [record.id, record]));
 
 /** Returns one record per ID; a later list's version wins. */
@@ -36,10 +39,6 @@ export const uniteById = (...recordLists) => [...indexById(recordLists.flat()).v
 export const sortNewestFirst = (records, field) =>
     [...records].sort((first, second) => Date.parse(second[field]) - Date.parse(first[field]));
 
-/** Returns `rootId` and the IDs of its descendants among `nodes` ({id, parentId}). */
-export const collectSubtreeIds = (rootId, nodes) => [
-    rootId,
-    ...nodes
-        .filter(node => node.parentId === rootId)
-        .flatMap(({ id }) => collectSubtreeIds(id, nodes)),
-];
+/** Like `sortNewestFirst`, oldest first. */
+export const sortOldestFirst = (records, field) =>
+    [...records].sort((first, second) => Date.parse(first[field]) - Date.parse(second[field]));

@@ -1,21 +1,19 @@
-import { computeDistanceM } from "./geo";
+import { computeDistanceM, hasCoordinates } from "./geo";
 import { computePathLength, optimizeRoute } from "./routing";
-
-const hasPin = stop => Number.isFinite(stop.lat) && Number.isFinite(stop.lng);
 
 /**
  * Reorders `stops` into a shorter straight-line route from `start`. With a null `start`, the first
  * pinned stop stays first. Stops without a pin go last, in their original order.
  */
 export const shortenRoute = (start, stops) => {
-    const pinnedStops = stops.filter(hasPin);
+    const pinnedStops = stops.filter(hasCoordinates);
     const points = start ? [start, ...pinnedStops] : pinnedStops;
     const distanceMatrix = points.map(from => points.map(to => computeDistanceM(from, to)));
     const path = optimizeRoute(distanceMatrix);
     const orderedStops = path.slice(start ? 1 : 0).map(index => points[index]);
 
     return {
-        stops: [...orderedStops, ...stops.filter(stop => !hasPin(stop))],
+        stops: [...orderedStops, ...stops.filter(stop => !hasCoordinates(stop))],
         savedDistanceM:
             computePathLength(distanceMatrix, [...points.keys()]) -
             computePathLength(distanceMatrix, path),

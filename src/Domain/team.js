@@ -1,5 +1,6 @@
 import { STALE_MARKER_AGE_MS } from "../Config/constants";
 import { getHour } from "./dates";
+import { hasCoordinates } from "./geo";
 import { parseMoney } from "./money";
 
 const WORKDAY_START_HOUR = 9;
@@ -28,12 +29,14 @@ export const buildTeamMembers = ({ roster, members }, now) => {
     return roster
         .map(entry => {
             const position = positions.get(entry.userId);
-            const hasCoordinates = position !== undefined && position.lat !== null;
+
             return {
                 ...entry,
                 orderValue: parseMoney(entry.orderValue),
                 isOnDuty: position !== undefined,
-                position: hasCoordinates ? { lat: position.lat, lng: position.lng } : null,
+                position: hasCoordinates(position)
+                    ? { lat: position.lat, lng: position.lng }
+                    : null,
                 isStale: position !== undefined && isPositionStale(entry, position, now),
                 isLocationOff: position?.isLocationOff ?? false,
                 isBehind: isBehindPlan(entry, now),

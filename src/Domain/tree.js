@@ -18,3 +18,11 @@ export const flattenTree = nodes => {
         ]);
     return flattenChildren(null, []);
 };
+
+/** Returns `rootId` and the IDs of its descendants among `nodes` ({id, parentId}). */
+export const collectSubtreeIds = (rootId, nodes) => [
+    rootId,
+    ...nodes
+        .filter(node => node.parentId === rootId)
+        .flatMap(({ id }) => collectSubtreeIds(id, nodes)),
+];

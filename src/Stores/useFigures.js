@@ -1,6 +1,6 @@
 import { computeDutyDurationMs } from "../Domain/duty";
 import { computeDayFigures, computeMonthProgress } from "../Domain/figures";
-import { isCounted } from "../Domain/records";
+import { selectCountedOnDate, sortOldestFirst } from "../Domain/records";
 import { useAccount } from "./ServicesContext";
 import { useNow } from "./useNow";
 import { useRecords } from "./useRecords";
@@ -10,9 +10,10 @@ export const useDayFigures = date => {
     const now = useNow();
     const visits = useRecords("visits");
     const orders = useRecords("orders");
-    const sessions = useRecords("dutySessions")
-        .filter(session => session.date === date && isCounted(session))
-        .sort((first, second) => Date.parse(first.startAt) - Date.parse(second.startAt));
+    const sessions = sortOldestFirst(
+        selectCountedOnDate(useRecords("dutySessions"), date),
+        "startAt",
+    );
 
     return {
         ...computeDayFigures({ visits, orders, date }),

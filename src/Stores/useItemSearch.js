@@ -1,7 +1,7 @@
 import { useMemo } from "react";
-import { collectSubtreeIds } from "../Domain/records";
-import { createSearchIndex, searchRecords } from "../Domain/search";
+import { collectSubtreeIds } from "../Domain/tree";
 import { useRecords } from "./useRecords";
+import { useSearch } from "./useSearch";
 
 const getSearchText = ({ code, name }) => `${code} ${name}`;
 
@@ -10,13 +10,12 @@ export const useItemSearch = (query, categoryId = null) => {
     const items = useRecords("items");
     const categories = useRecords("categories");
 
-    const searchIndex = useMemo(() => {
+    const listedItems = useMemo(() => {
         const categoryIds = categoryId && new Set(collectSubtreeIds(categoryId, categories));
-        const listedItems = items.filter(
+        return items.filter(
             item => item.active && (categoryId === null || categoryIds.has(item.subCategoryId)),
         );
-        return createSearchIndex(listedItems, getSearchText);
     }, [items, categories, categoryId]);
 
-    return useMemo(() => searchRecords(searchIndex, query), [searchIndex, query]);
+    return useSearch(listedItems, getSearchText, query);
 };

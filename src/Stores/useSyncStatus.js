@@ -30,3 +30,9 @@ export const useUploadCounts = () => {
         ),
     };
 };
+
+/** Returns `refreshAll()`, which uploads, syncs and refetches the queries. */
+export const useRefreshAll = () => {
+    const { scheduler, queryClient } = useAccount();
+    return () => Promise.all([scheduler.refresh(), queryClient.invalidateQueries()]);
+};

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { useForm } from "react-hook-form";
 import { renderComponent } from "../../../test/helpers/renderComponent";
+import { pressControl, selectDate } from "../../../test/helpers/userActions";
 import ChoiceField from "../ChoiceField";
 import DateField from "../DateField";
 import SelectField from "../SelectField";
@@ -24,9 +25,6 @@ const renderField = (Field, { defaultValue, ...fieldProps } = {}) => {
     renderComponent(<Form />);
     return form;
 };
-
-const pressControl = (role, name) =>
-    act(async () => fireEvent.press(screen.getByRole(role, { name })));
 
 test("TextField shows its error in place of its hint", () => {
     const form = renderField(TextField, { hint: "As on the bill" });
@@ -80,7 +78,7 @@ test("DateField stores the picked date and closes the picker", async () => {
     const form = renderField(DateField);
 
     await pressControl("button", "Field: Choose a date");
-    await act(async () => fireEvent(screen.getByTestId("date-picker"), "select", "2027-01-12"));
+    await selectDate("2027-01-12");
 
     expect(form.getValues("field")).toBe("2027-01-12");
     expect(screen.queryByTestId("date-picker")).toBeNull();

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Modal } from "react-native";
 import { renderComponent } from "../../../test/helpers/renderComponent";
+import { pressControl } from "../../../test/helpers/userActions";
 import BottomSheet from "../BottomSheet";
 import PickerSheet from "../PickerSheet";
 import ReasonSheet from "../ReasonSheet";
@@ -9,8 +10,6 @@ jest.useFakeTimers();
 
 const createOptions = count =>
     Array.from({ length: count }, (_, index) => ({ value: index, label: `Shop ${index}` }));
-
-const pressControl = (role, name) => fireEvent.press(screen.getByRole(role, { name }));
 
 test("Android's back button closes a sheet", () => {
     const onClose = jest.fn();
@@ -36,20 +35,22 @@ describe("PickerSheet", () => {
         expect(screen.getAllByRole("radio").length).toBeLessThan(50);
     });
 
-    test("selects an option found by search", () => {
+    test("selects an option found by search", async () => {
         const onSelect = renderPicker({ options: createOptions(5000) });
 
         fireEvent.changeText(screen.getByLabelText("Search"), "4999");
-        pressControl("radio", "Shop 4999");
+        await pressControl("radio", "Shop 4999");
 
         expect(onSelect).toHaveBeenCalledWith(4999);
     });
 
-    test("returns several values in selection order on Done", () => {
+    test("returns several values in selection order on Done", async () => {
         const onSelect = renderPicker({ options: createOptions(3), isMultiple: true, value: [1] });
 
-        ["Shop 2", "Shop 1", "Shop 0"].forEach(name => pressControl("checkbox", name));
-        pressControl("button", /^Done/);
+        for (const name of ["Shop 2", "Shop 1", "Shop 0"]) {
+            await pressControl("checkbox", name);
+        }
+        await pressControl("button", /^Done/);
 
         expect(onSelect.mock.calls).toEqual([[[2, 0]]]);
     });
@@ -62,29 +63,29 @@ describe("ReasonSheet", () => {
         return onSubmit;
     };
 
-    test("submits a preset reason", () => {
+    test("submits a preset reason", async () => {
         const onSubmit = renderReasonSheet();
 
-        pressControl("radio", "Owner away");
-        pressControl("button", "Save");
+        await pressControl("radio", "Owner away");
+        await pressControl("button", "Save");
 
         expect(onSubmit).toHaveBeenCalledWith("Owner away");
     });
 
-    test("asks before typed text is discarded", () => {
+    test("asks before typed text is discarded", async () => {
         renderReasonSheet();
 
         fireEvent.changeText(screen.getByLabelText("Reason"), "Road works");
-        pressControl("button", "Close");
+        await pressControl("button", "Close");
 
         expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
     });
 
-    test("refuses a blank reason", () => {
+    test("refuses a blank reason", async () => {
         const onSubmit = renderReasonSheet();
 
         fireEvent.changeText(screen.getByLabelText("Reason"), "  ");
-        pressControl("button", "Save");
+        await pressControl("button", "Save");
 
         expect(onSubmit).not.toHaveBeenCalled();
         expect(screen.getByText("Choose or type a reason.")).toBeOnTheScreen();

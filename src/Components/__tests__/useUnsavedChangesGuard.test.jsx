@@ -1,8 +1,9 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { View } from "react-native";
 import { renderComponent } from "../../../test/helpers/renderComponent";
+import { pressButton } from "../../../test/helpers/userActions";
 import Button from "../Button";
 import Screen from "../Screen";
 import useUnsavedChangesGuard from "../useUnsavedChangesGuard";
@@ -45,7 +46,7 @@ test.each([
         renderForm({ isDirty });
 
         for (const name of presses) {
-            await act(async () => fireEvent.press(screen.getByRole("button", { name })));
+            await pressButton(name);
         }
 
         expect(screen.queryByText("Form") !== null).toBe(isOpen);

@@ -1,4 +1,4 @@
-import { findNonVisitRefusal, findUnreportedDates } from "../dayReports";
+import { findNonVisitRefusal, findReportInForce, findUnreportedDates } from "../dayReports";
 
 const today = "2027-01-12";
 
@@ -26,5 +26,23 @@ describe("findUnreportedDates", () => {
             "2027-01-11",
             "2027-01-08",
         ]);
+    });
+});
+
+describe("findReportInForce", () => {
+    const report = { date: today, kind: "NON_VISIT" };
+
+    test("a visit supersedes a non-visit report", () => {
+        expect(findReportInForce([report], [{ date: today }], today)).toBeNull();
+    });
+
+    test("a refused visit supersedes nothing", () => {
+        const visits = [{ date: today, uploadStatus: "FAILED" }];
+
+        expect(findReportInForce([report], visits, today)).toBe(report);
+    });
+
+    test("a refused report is not in force", () => {
+        expect(findReportInForce([{ ...report, uploadStatus: "FAILED" }], [], today)).toBeNull();
     });
 });

@@ -3,7 +3,7 @@ import Button from "../../Components/Button";
 import OfflineBanner from "../../Components/OfflineBanner";
 import Screen from "../../Components/Screen";
 import SearchField from "../../Components/SearchField";
-import { MAX_RECORD_NAME_LENGTH } from "../../Domain/adminForms/fields";
+import { MAX_NAME_LENGTH } from "../../Config/constants";
 import { useIsOnline } from "../../Stores/useSyncStatus";
 
 /** The header, search box and Add button of the list of `resource`, an entry of `RESOURCES`. */
@@ -29,7 +29,7 @@ const AdminListFrame = ({ resource, search, onSearchChange, query, children }) =
                 <SearchField
                     placeholder={resource.searchPlaceholder}
                     value={search}
-                    onChangeText={text => onSearchChange(text.slice(0, MAX_RECORD_NAME_LENGTH))}
+                    onChangeText={text => onSearchChange(text.slice(0, MAX_NAME_LENGTH))}
                 />
             }
             banner={<OfflineBanner query={query} />}

@@ -3,13 +3,13 @@ import ChoiceField from "../../Components/ChoiceField";
 import SelectField from "../../Components/SelectField";
 import SwitchField from "../../Components/SwitchField";
 import TextField from "../../Components/TextField";
+import { MAX_ADDRESS_LENGTH, MAX_PHONE_LENGTH } from "../../Config/constants";
 import { CUSTOMER_TYPE_LABELS, toOptions } from "../../Config/labels";
 import {
     CUSTOMER_SCHEMA,
     toCustomerRequest,
     toCustomerValues,
-} from "../../Domain/adminForms/customer";
-import { MAX_ADDRESS_LENGTH, MAX_PHONE_LENGTH } from "../../Domain/adminForms/fields";
+} from "../../Domain/forms/customerForm";
 import AdminFormFrame from "./AdminFormFrame";
 import { CodeField, NameField } from "./IdentityFields";
 import PinCard from "./PinCard";

@@ -8,8 +8,8 @@ import Button from "../../Components/Button";
 import QueryState from "../../Components/QueryState";
 import useErrorToast from "../../Components/useErrorToast";
 import useOverlay from "../../Components/useOverlay";
-import { createDisablingSchema } from "../../Domain/adminForms/user";
-import { ADMIN_MESSAGES } from "./errorMessages";
+import { createDisablingSchema } from "../../Domain/forms/userForm";
+import { ADMIN_MESSAGES } from "./adminMessages";
 import SuccessorField from "./SuccessorField";
 
 const DisableUserSheet = ({ user, onClose }) => {

@@ -1,5 +1,5 @@
 import TextField from "../../Components/TextField";
-import { MAX_CODE_LENGTH, MAX_RECORD_NAME_LENGTH } from "../../Domain/adminForms/fields";
+import { MAX_CODE_LENGTH, MAX_NAME_LENGTH } from "../../Config/constants";
 
 export const NameField = fieldProps => (
     <TextField
@@ -7,7 +7,7 @@ export const NameField = fieldProps => (
         label="Name"
         autoCapitalize="words"
         autoCorrect={false}
-        maxLength={MAX_RECORD_NAME_LENGTH}
+        maxLength={MAX_NAME_LENGTH}
         {...fieldProps}
     />
 );

@@ -5,12 +5,12 @@ import CardList from "../../Components/CardList";
 import FilterChips from "../../Components/FilterChips";
 import ListRow from "../../Components/ListRow";
 import LoadState from "../../Components/LoadState";
+import PageFooter from "../../Components/PageFooter";
 import SectionTitle from "../../Components/SectionTitle";
+import useDebouncedValue from "../../Components/useDebouncedValue";
 import { formatCount } from "../../Config/formatters";
-import PageFooter from "../records/PageFooter";
 import AdminListEmptyState from "./AdminListEmptyState";
 import AdminListFrame from "./AdminListFrame";
-import useDebouncedValue from "./useDebouncedValue";
 
 const SEARCH_DELAY_MS = 250;
 const ALL_FILTER = { label: "All", params: {} };

@@ -10,7 +10,7 @@ import TextField from "../../Components/TextField";
 import useErrorToast from "../../Components/useErrorToast";
 import useOverlay from "../../Components/useOverlay";
 import { radius } from "../../Config/theme";
-import { formatPin, parsePin } from "../../Domain/adminForms/customer";
+import { formatPin, parsePin } from "../../Domain/forms/customerForm";
 import { usePlatform } from "../../Stores/PlatformContext";
 import { useAccount } from "../../Stores/ServicesContext";
 import PinSheet, { createPinMarkers } from "./PinSheet";

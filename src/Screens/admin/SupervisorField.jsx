@@ -1,15 +1,8 @@
 import { useMemo } from "react";
 import SelectField from "../../Components/SelectField";
-import { joinDetails } from "../../Config/formatters";
-import { ROLE_LABELS } from "../../Config/labels";
+import { toUserOption } from "../../Config/labels";
 import { isSupervisor } from "../../Config/roles";
 import { useProfile, useRecords } from "../../Stores/useRecords";
-
-const toOption = user => ({
-    value: user.id,
-    label: user.name,
-    description: joinDetails(user.employeeCode, ROLE_LABELS[user.role]),
-});
 
 /** A `SelectField` of the active heads and administrators other than `excludedUserId`. */
 const SupervisorField = ({ excludedUserId, ...fieldProps }) => {
@@ -20,7 +13,7 @@ const SupervisorField = ({ excludedUserId, ...fieldProps }) => {
             [signedInUser, ...otherUsers]
                 .filter(user => isSupervisor(user) && user.id !== excludedUserId)
                 .sort((first, second) => first.name.localeCompare(second.name))
-                .map(toOption),
+                .map(toUserOption),
         [signedInUser, otherUsers, excludedUserId],
     );
 

@@ -1,5 +1,5 @@
 import { useCallback, useMemo } from "react";
-import { collectSubtreeIds } from "../../Domain/records";
+import { collectSubtreeIds } from "../../Domain/tree";
 import { useRecords } from "../../Stores/useRecords";
 import RecordLoader from "./RecordLoader";
 import { RESOURCES } from "./resources";

@@ -1,5 +1,5 @@
 import { formatCount } from "../../Config/formatters";
-import { collectSubtreeIds } from "../../Domain/records";
+import { collectSubtreeIds } from "../../Domain/tree";
 import { useRecords } from "../../Stores/useRecords";
 import { RESOURCES } from "./resources";
 import TreeListScreen from "./TreeListScreen";

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import CacheState from "../../Components/CacheState";
 import CardList from "../../Components/CardList";
@@ -9,8 +9,8 @@ import ListRow from "../../Components/ListRow";
 import SectionTitle from "../../Components/SectionTitle";
 import { formatCount, joinDetails } from "../../Config/formatters";
 import { spacing } from "../../Config/theme";
-import { createSearchIndex, searchRecords } from "../../Domain/search";
 import { useAccount } from "../../Stores/ServicesContext";
+import { useSearch } from "../../Stores/useSearch";
 import AdminListEmptyState from "./AdminListEmptyState";
 import AdminListFrame from "./AdminListFrame";
 import { formatPath, useTree } from "./useTree";
@@ -39,8 +39,7 @@ const TreeListScreen = ({ resource, childNoun, maxDepth = Infinity, describeNode
     const { scheduler } = useAccount();
     const [search, setSearch] = useState("");
     const nodes = useTree(resource.name);
-    const index = useMemo(() => createSearchIndex(nodes, getSearchText), [nodes]);
-    const matches = searchRecords(index, search);
+    const matches = useSearch(nodes, getSearchText, search);
     const isFiltered = matches !== nodes;
     const openForm = params => navigation.navigate(resource.formRoute, params);
 

@@ -2,7 +2,7 @@ import { useRoute } from "@react-navigation/native";
 import { useWatch } from "react-hook-form";
 import Card from "../../Components/Card";
 import SelectField from "../../Components/SelectField";
-import { createNodeSchema, toNodeValues } from "../../Domain/adminForms/treeNode";
+import { createNodeSchema, toNodeValues } from "../../Domain/forms/treeNodeForm";
 import { useRecords } from "../../Stores/useRecords";
 import AdminFormFrame from "./AdminFormFrame";
 import { NameField } from "./IdentityFields";

@@ -5,9 +5,9 @@ import { useSaveRecord } from "../../Api/administration";
 import useOverlay from "../../Components/useOverlay";
 import useUnsavedChangesGuard from "../../Components/useUnsavedChangesGuard";
 import { getErrorMessage } from "../../Config/errorMessages";
-import { pickChangedFields } from "../../Domain/adminForms/fields";
+import { pickChangedFields } from "../../Domain/forms/changedFields";
 import { closeScreen } from "../../Routes/closeScreen";
-import { ADMIN_MESSAGES } from "./errorMessages";
+import { ADMIN_MESSAGES } from "./adminMessages";
 
 /**
  * The form that creates a record of `resource`, or edits `record`. An edit sends only the changed

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import DayTimeline from "../../Components/attendance/DayTimeline";
 import Banner from "../../Components/Banner";
 import Card from "../../Components/Card";
 import EmptyState from "../../Components/EmptyState";
@@ -14,8 +15,7 @@ import { useNow } from "../../Stores/useNow";
 import { useRecord } from "../../Stores/useRecords";
 import DayRecords from "./DayRecords";
 import DaySummaryCard from "./DaySummaryCard";
-import DayTimeline from "./DayTimeline";
-import { useDay } from "./useDay";
+import useDay from "./useDay";
 
 const describeLeave = ({ type, from, to }) =>
     `${LEAVE_TYPE_LABELS[type]} leave, ${formatDateRange(from, to)}`;

@@ -1,21 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import Card from "../../Components/Card";
 import ListRow from "../../Components/ListRow";
+import renderOrderRows from "../../Components/orders/renderOrderRows";
 import UploadChip from "../../Components/UploadChip";
-import {
-    formatDateTime,
-    formatRoundedMoney,
-    formatTime,
-    joinDetails,
-} from "../../Config/formatters";
-import {
-    FEEDBACK_KIND_LABELS,
-    NON_VISIT_REASON_LABELS,
-    PROMOTION_TYPE_LABELS,
-    REPORT_KIND_LABELS,
-} from "../../Config/labels";
+import { formatDateTime, formatRoundedMoney } from "../../Config/formatters";
+import { describeReport, FEEDBACK_KIND_LABELS, PROMOTION_TYPE_LABELS } from "../../Config/labels";
 import { sumOrderValue } from "../../Domain/figures";
-import OrderRow from "../orders/OrderRow";
 
 const RECORD_KINDS = [
     {
@@ -40,19 +30,6 @@ const RECORD_KINDS = [
         describe: ({ type, place }) => [PROMOTION_TYPE_LABELS[type], place],
     },
 ];
-
-export const renderOrderRows = orders =>
-    orders.map(order => (
-        <OrderRow
-            key={order.id}
-            order={order}
-            title={order.customerName}
-            subtitle={joinDetails(
-                order.number && `Order ${order.number}`,
-                formatTime(order.placedAt),
-            )}
-        />
-    ));
 
 const renderUploadChip = ({ uploadStatus }) =>
     uploadStatus && <UploadChip uploadStatus={uploadStatus} />;
@@ -98,10 +75,7 @@ const DayRecords = ({ day }) => {
                     <ListRow
                         icon="clipboard"
                         tone="amber"
-                        title={joinDetails(
-                            REPORT_KIND_LABELS[report.kind],
-                            NON_VISIT_REASON_LABELS[report.nonVisitReason],
-                        )}
+                        title={describeReport(report)}
                         subtitle={report.notes || `Submitted ${formatDateTime(report.submittedAt)}`}
                         trailing={renderUploadChip(report)}
                         onPress={() => navigation.navigate("ReportDetail", { report })}

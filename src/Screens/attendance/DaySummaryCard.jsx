@@ -1,28 +1,26 @@
 import { StyleSheet, View } from "react-native";
+import { buildVisitMarkers } from "../../Components/attendance/visitMarkers";
 import Card from "../../Components/Card";
 import StatRow from "../../Components/StatRow";
 import {
     formatDuration,
     formatKilometres,
     formatNumber,
-    formatTime,
+    formatTimeRange,
 } from "../../Config/formatters";
 import { spacing } from "../../Config/theme";
 import { getDutyInterval } from "../../Domain/attendance";
 import { computeDutyDurationMs } from "../../Domain/duty";
 import { usePlatform } from "../../Stores/PlatformContext";
-import { buildVisitMarkers } from "./visitMarkers";
-
-const describeInterval = ({ startAt, endAt }) =>
-    endAt ? `${formatTime(startAt)} – ${formatTime(endAt)}` : `Since ${formatTime(startAt)}`;
 
 /** The route, hours, distance and visit count of a day that has at least one duty session. */
 const DaySummaryCard = ({ day, now }) => {
     const { MapView } = usePlatform();
     const markers = buildVisitMarkers(day);
+    const { startAt, endAt } = getDutyInterval(day.sessions);
     const stats = [
         {
-            label: describeInterval(getDutyInterval(day.sessions)),
+            label: formatTimeRange(startAt, endAt),
             value: formatDuration(computeDutyDurationMs(day.sessions, now)),
         },
         {

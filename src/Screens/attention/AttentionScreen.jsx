@@ -11,9 +11,9 @@ import Screen from "../../Components/Screen";
 import SegmentedControl from "../../Components/SegmentedControl";
 import useErrorToast from "../../Components/useErrorToast";
 import useOverlay from "../../Components/useOverlay";
+import { ATTENTION_KINDS, describeMeasurement } from "../../Config/attentionKinds";
 import { formatDate, formatNumber, joinDetails } from "../../Config/formatters";
 import { useIsOnline } from "../../Stores/useSyncStatus";
-import { ATTENTION_KINDS, describeMeasurement } from "./attentionKinds";
 import EvidenceSheet from "./EvidenceSheet";
 
 const getItemKey = ({ kind, recordId }) => `${kind}/${recordId}`;

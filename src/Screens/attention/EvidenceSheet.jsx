@@ -5,6 +5,7 @@ import BottomSheet from "../../Components/BottomSheet";
 import Button from "../../Components/Button";
 import ButtonRow from "../../Components/ButtonRow";
 import DetailRow from "../../Components/DetailRow";
+import { ATTENTION_KINDS } from "../../Config/attentionKinds";
 import {
     formatCoordinates,
     formatDate,
@@ -20,7 +21,6 @@ import { parseMoney } from "../../Domain/money";
 import { usePlatform } from "../../Stores/PlatformContext";
 import { useRecord } from "../../Stores/useRecords";
 import { useIsOnline } from "../../Stores/useSyncStatus";
-import { ATTENTION_KINDS } from "./attentionKinds";
 
 const TIME_LABELS = {
     VISIT: "Checked in",

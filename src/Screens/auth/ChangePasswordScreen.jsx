@@ -1,6 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
-import { z } from "zod";
 import { useChangePassword } from "../../Api/password";
 import Banner from "../../Components/Banner";
 import Button from "../../Components/Button";
@@ -11,28 +10,11 @@ import TextField from "../../Components/TextField";
 import useErrorToast from "../../Components/useErrorToast";
 import useOverlay from "../../Components/useOverlay";
 import useUnsavedChangesGuard from "../../Components/useUnsavedChangesGuard";
-import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from "../../Config/constants";
+import { MIN_PASSWORD_LENGTH } from "../../Config/constants";
 import { getErrorMessage } from "../../Config/errorMessages";
+import { PASSWORD_SCHEMA } from "../../Domain/forms/accountForms";
 import { closeScreen } from "../../Routes/closeScreen";
 import { useIsOnline } from "../../Stores/useSyncStatus";
-
-const PASSWORD_SCHEMA = z
-    .object({
-        currentPassword: z.string().min(1, "Enter your current password."),
-        newPassword: z
-            .string()
-            .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`)
-            .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters.`),
-        repeatedPassword: z.string(),
-    })
-    .refine(values => values.newPassword !== values.currentPassword, {
-        path: ["newPassword"],
-        message: "Choose a password that differs from the current one.",
-    })
-    .refine(values => values.newPassword === values.repeatedPassword, {
-        path: ["repeatedPassword"],
-        message: "The two passwords don't match.",
-    });
 
 const ChangePasswordScreen = ({ navigation }) => {
     const changePassword = useChangePassword();

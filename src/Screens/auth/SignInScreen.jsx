@@ -1,7 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
-import { z } from "zod";
 import { useStore } from "zustand";
 import AppText from "../../Components/AppText";
 import Banner from "../../Components/Banner";
@@ -9,13 +8,9 @@ import Button from "../../Components/Button";
 import TextField from "../../Components/TextField";
 import { getErrorMessage } from "../../Config/errorMessages";
 import { formatCount } from "../../Config/formatters";
+import { SIGN_IN_SCHEMA } from "../../Domain/forms/accountForms";
 import { useServices } from "../../Stores/ServicesContext";
 import BrandFrame from "./BrandFrame";
-
-const SIGN_IN_SCHEMA = z.object({
-    identifier: z.string().trim().min(1, "Enter your employee ID or e-mail."),
-    password: z.string().min(1, "Enter your password."),
-});
 
 const SIGN_IN_MESSAGES = { network_error: "No network. Connect to the internet to sign in." };
 

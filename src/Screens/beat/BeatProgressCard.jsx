@@ -3,6 +3,7 @@ import { useState } from "react";
 import Button from "../../Components/Button";
 import Card from "../../Components/Card";
 import ProgressBar from "../../Components/ProgressBar";
+import ShortenRouteSheet from "../../Components/routing/ShortenRouteSheet";
 import useErrorToast from "../../Components/useErrorToast";
 import useOverlay from "../../Components/useOverlay";
 import { formatDistance, joinDetails } from "../../Config/formatters";
@@ -11,7 +12,6 @@ import { computePathLengthM } from "../../Domain/geo";
 import { useAccount } from "../../Stores/ServicesContext";
 import { STOP_ORDER_KEY } from "../../Stores/useBeat";
 import { useLastPing } from "../../Stores/useDuty";
-import ShortenRouteSheet from "../plans/ShortenRouteSheet";
 
 const MIN_REORDERABLE_STOP_COUNT = 2;
 

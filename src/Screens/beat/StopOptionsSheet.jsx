@@ -2,12 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { View } from "react-native";
 import BottomSheet from "../../Components/BottomSheet";
+import useCustomerContact from "../../Components/customers/useCustomerContact";
 import ListRow from "../../Components/ListRow";
 import ReasonSheet from "../../Components/ReasonSheet";
 import useErrorToast from "../../Components/useErrorToast";
 import useOverlay from "../../Components/useOverlay";
 import { useAccount } from "../../Stores/ServicesContext";
-import useCustomerContact from "../customers/useCustomerContact";
 
 const SKIP_REASONS = ["Shop closed today", "Owner away", "Ordered by phone", "Out of time"];
 

@@ -1,5 +1,5 @@
-import RecordDetailScreen from "../records/RecordDetailScreen";
-import { COACHING_CALL } from "../records/recordTypes";
+import RecordDetailFrame from "../../Components/records/RecordDetailFrame";
+import { COACHING_CALL } from "../../Components/records/recordTypes";
 import RatingStars from "./RatingStars";
 
 const describeRecord = record => ({
@@ -12,7 +12,7 @@ const describeRecord = record => ({
 });
 
 const CoachingDetailScreen = () => (
-    <RecordDetailScreen type={COACHING_CALL} describeRecord={describeRecord} />
+    <RecordDetailFrame type={COACHING_CALL} describeRecord={describeRecord} />
 );
 
 export default CoachingDetailScreen;

@@ -1,14 +1,14 @@
 import Card from "../../Components/Card";
 import DateField from "../../Components/DateField";
+import RecordFormFrame from "../../Components/records/RecordFormFrame";
+import { COACHING_CALL } from "../../Components/records/recordTypes";
+import useRecordForm from "../../Components/records/useRecordForm";
 import SelectField from "../../Components/SelectField";
+import useTeamOptions from "../../Components/team/useTeamOptions";
 import TextField from "../../Components/TextField";
 import { MAX_NOTES_LENGTH, MAX_REMARKS_LENGTH } from "../../Config/constants";
-import { coachingCallSchema } from "../../Domain/fieldRecordSchemas";
+import { COACHING_CALL_SCHEMA } from "../../Domain/forms/fieldRecordForms";
 import { useToday } from "../../Stores/useNow";
-import RecordFormScreen from "../records/RecordFormScreen";
-import { COACHING_CALL } from "../records/recordTypes";
-import useRecordForm from "../records/useRecordForm";
-import useTeamOptions from "../records/useTeamOptions";
 import RatingField from "./RatingField";
 
 const EMPTY_VALUES = { seIds: [], markets: "", observations: "", rating: null, actions: "" };
@@ -18,13 +18,13 @@ const CoachingFormScreen = () => {
     const teamOptions = useTeamOptions();
     const form = useRecordForm({
         type: COACHING_CALL,
-        schema: coachingCallSchema,
+        schema: COACHING_CALL_SCHEMA,
         emptyValues: { ...EMPTY_VALUES, date: today },
     });
     const { control } = form;
 
     return (
-        <RecordFormScreen form={form}>
+        <RecordFormFrame form={form}>
             <Card>
                 <DateField control={control} name="date" label="Date" maximumDate={today} />
                 <SelectField
@@ -62,7 +62,7 @@ const CoachingFormScreen = () => {
                     isOptional
                 />
             </Card>
-        </RecordFormScreen>
+        </RecordFormFrame>
     );
 };
 

@@ -1,13 +1,13 @@
+import RecordListFrame from "../../Components/records/RecordListFrame";
+import { COACHING_CALL } from "../../Components/records/recordTypes";
 import { isSupervisor } from "../../Config/roles";
 import { useProfile } from "../../Stores/useRecords";
-import RecordListScreen from "../records/RecordListScreen";
-import { COACHING_CALL } from "../records/recordTypes";
 
 const CoachingListScreen = () => {
     const canCreate = isSupervisor(useProfile().user);
 
     return (
-        <RecordListScreen type={COACHING_CALL} canCreate={canCreate} isAuthorShown={!canCreate} />
+        <RecordListFrame type={COACHING_CALL} canCreate={canCreate} isAuthorShown={!canCreate} />
     );
 };
 

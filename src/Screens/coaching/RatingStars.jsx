@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import AppText from "../../Components/AppText";
 import { iconSizes, spacing } from "../../Config/theme";
-import { MAX_RATING } from "../../Domain/fieldRecordSchemas";
+import { MAX_RATING } from "../../Domain/forms/fieldRecordForms";
 import { RATING_LABELS, RATINGS } from "./ratings";
 import Star from "./Star";
 

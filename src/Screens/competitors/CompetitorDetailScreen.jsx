@@ -1,7 +1,7 @@
+import RecordDetailFrame from "../../Components/records/RecordDetailFrame";
+import { COMPETITOR_RECORD } from "../../Components/records/recordTypes";
 import { formatMoney } from "../../Config/formatters";
 import { parseMoney } from "../../Domain/money";
-import RecordDetailScreen from "../records/RecordDetailScreen";
-import { COMPETITOR_RECORD } from "../records/recordTypes";
 
 const describeRecord = record => ({
     facts: {
@@ -12,7 +12,7 @@ const describeRecord = record => ({
 });
 
 const CompetitorDetailScreen = () => (
-    <RecordDetailScreen type={COMPETITOR_RECORD} describeRecord={describeRecord} />
+    <RecordDetailFrame type={COMPETITOR_RECORD} describeRecord={describeRecord} />
 );
 
 export default CompetitorDetailScreen;

@@ -1,25 +1,25 @@
 import Card from "../../Components/Card";
+import PhotoField from "../../Components/photos/PhotoField";
+import CachedRecordField from "../../Components/records/CachedRecordField";
+import RecordFormFrame from "../../Components/records/RecordFormFrame";
+import { COMPETITOR_RECORD } from "../../Components/records/recordTypes";
+import useRecordForm from "../../Components/records/useRecordForm";
 import TextField from "../../Components/TextField";
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH, MAX_REMARKS_LENGTH } from "../../Config/constants";
-import { competitorRecordSchema } from "../../Domain/fieldRecordSchemas";
-import PhotoField from "../photos/PhotoField";
-import CachedRecordField from "../records/CachedRecordField";
-import RecordFormScreen from "../records/RecordFormScreen";
-import { COMPETITOR_RECORD } from "../records/recordTypes";
-import useRecordForm from "../records/useRecordForm";
+import { COMPETITOR_RECORD_SCHEMA } from "../../Domain/forms/fieldRecordForms";
 
 const EMPTY_VALUES = { brand: "", product: "", price: "", scheme: "", notes: "", photoUrls: [] };
 
 const CompetitorFormScreen = ({ route }) => {
     const form = useRecordForm({
         type: COMPETITOR_RECORD,
-        schema: competitorRecordSchema,
+        schema: COMPETITOR_RECORD_SCHEMA,
         emptyValues: { ...EMPTY_VALUES, customerId: route.params?.customerId ?? null },
     });
     const { control } = form;
 
     return (
-        <RecordFormScreen form={form}>
+        <RecordFormFrame form={form}>
             <Card>
                 <CachedRecordField
                     control={control}
@@ -69,7 +69,7 @@ const CompetitorFormScreen = ({ route }) => {
                     isOptional
                 />
             </Card>
-        </RecordFormScreen>
+        </RecordFormFrame>
     );
 };
 

@@ -1,6 +1,6 @@
-import RecordListScreen from "../records/RecordListScreen";
-import { COMPETITOR_RECORD } from "../records/recordTypes";
+import RecordListFrame from "../../Components/records/RecordListFrame";
+import { COMPETITOR_RECORD } from "../../Components/records/recordTypes";
 
-const CompetitorListScreen = () => <RecordListScreen type={COMPETITOR_RECORD} />;
+const CompetitorListScreen = () => <RecordListFrame type={COMPETITOR_RECORD} />;
 
 export default CompetitorListScreen;

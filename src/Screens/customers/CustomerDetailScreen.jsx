@@ -1,20 +1,20 @@
 import Banner from "../../Components/Banner";
 import Button from "../../Components/Button";
 import Card from "../../Components/Card";
+import CustomerPinMap from "../../Components/customers/CustomerPinMap";
+import MissingCustomerScreen from "../../Components/customers/MissingCustomerScreen";
+import useCustomerContact from "../../Components/customers/useCustomerContact";
+import useCustomerSubtitle from "../../Components/customers/useCustomerSubtitle";
 import DetailRow from "../../Components/DetailRow";
 import OfflineBanner from "../../Components/OfflineBanner";
 import Screen from "../../Components/Screen";
 import UploadChip from "../../Components/UploadChip";
 import { formatCoordinates, joinDetails } from "../../Config/formatters";
 import { hasCoordinates } from "../../Domain/geo";
-import { useAccount } from "../../Stores/ServicesContext";
 import { useOpenVisit } from "../../Stores/useDuty";
 import { useRecord } from "../../Stores/useRecords";
+import { useRefreshAll } from "../../Stores/useSyncStatus";
 import CustomerHistory from "./CustomerHistory";
-import CustomerPinMap from "./CustomerPinMap";
-import MissingCustomerScreen from "./MissingCustomerScreen";
-import useCustomerContact from "./useCustomerContact";
-import useCustomerSubtitle from "./useCustomerSubtitle";
 
 const describePin = customer =>
     hasCoordinates(customer)
@@ -22,7 +22,7 @@ const describePin = customer =>
         : "Set at the first check-in";
 
 const CustomerDetail = ({ customer, navigation }) => {
-    const { scheduler, queryClient } = useAccount();
+    const refreshAll = useRefreshAll();
     const { callCustomer, openDirections } = useCustomerContact(customer);
     const isInVisit = useOpenVisit()?.customerId === customer.id;
     const openVisit = () =>
@@ -41,7 +41,7 @@ const CustomerDetail = ({ customer, navigation }) => {
                 },
             ]}
             banner={<OfflineBanner />}
-            onRefresh={() => Promise.all([scheduler.refresh(), queryClient.invalidateQueries()])}
+            onRefresh={refreshAll}
             footer={
                 (customer.active || isInVisit) && (
                     <Button

@@ -2,14 +2,14 @@ import { useState } from "react";
 import { useCustomerHistoryQuery } from "../../Api/orders";
 import Button from "../../Components/Button";
 import Card from "../../Components/Card";
+import VisitRow from "../../Components/customers/VisitRow";
 import EmptyState from "../../Components/EmptyState";
 import LoadState from "../../Components/LoadState";
+import OrderRow from "../../Components/orders/OrderRow";
 import SegmentedControl from "../../Components/SegmentedControl";
 import { useCustomerHistory } from "../../Stores/useCustomerHistory";
 import { useProfile, useRecords } from "../../Stores/useRecords";
 import { useIsOnline } from "../../Stores/useSyncStatus";
-import OrderRow from "../orders/OrderRow";
-import VisitRow from "../visits/VisitRow";
 
 const TABS = [
     { value: "orders", label: "Orders" },

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import Avatar from "../../Components/Avatar";
+import useCustomerSubtitle from "../../Components/customers/useCustomerSubtitle";
 import ListRow from "../../Components/ListRow";
 import UploadChip from "../../Components/UploadChip";
 import { joinDetails } from "../../Config/formatters";
-import useCustomerSubtitle from "./useCustomerSubtitle";
 
 const TYPE_TONES = { RETAILER: "blue", DISTRIBUTOR: "violet", DEALER: "cyan" };
 

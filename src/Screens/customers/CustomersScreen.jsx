@@ -11,10 +11,10 @@ import SearchField from "../../Components/SearchField";
 import SectionTitle from "../../Components/SectionTitle";
 import { formatCount, joinDetails } from "../../Config/formatters";
 import { CUSTOMER_TYPE_LABELS, toOptions } from "../../Config/labels";
-import { collectSubtreeIds } from "../../Domain/records";
-import { createSearchIndex, searchRecords } from "../../Domain/search";
+import { collectSubtreeIds } from "../../Domain/tree";
 import { useAccount } from "../../Stores/ServicesContext";
 import { useRecord, useRecords } from "../../Stores/useRecords";
+import { useSearch } from "../../Stores/useSearch";
 import CustomerRow from "./CustomerRow";
 
 const NO_FILTERS = { query: "", type: null, territoryId: null };
@@ -30,16 +30,16 @@ const useActiveCustomers = () => {
 
 const useMatchingCustomers = (customers, { query, type, territoryId }) => {
     const territories = useRecords("territories");
-    const searchIndex = useMemo(() => createSearchIndex(customers, getSearchText), [customers]);
+    const matches = useSearch(customers, getSearchText, query);
 
     return useMemo(() => {
         const territoryIds = territoryId && new Set(collectSubtreeIds(territoryId, territories));
-        return searchRecords(searchIndex, query).filter(
+        return matches.filter(
             customer =>
                 (type === null || customer.type === type) &&
                 (territoryId === null || territoryIds.has(customer.territoryId)),
         );
-    }, [searchIndex, territories, query, type, territoryId]);
+    }, [matches, territories, type, territoryId]);
 };
 
 /** Offers only the territories that hold at least one of `customers`. */

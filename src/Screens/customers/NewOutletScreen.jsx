@@ -1,7 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useMemo } from "react";
 import { useForm, useWatch } from "react-hook-form";
-import { z } from "zod";
 import Banner from "../../Components/Banner";
 import Button from "../../Components/Button";
 import Card from "../../Components/Card";
@@ -14,15 +13,17 @@ import useErrorToast from "../../Components/useErrorToast";
 import useOverlay from "../../Components/useOverlay";
 import useUnsavedChangesGuard from "../../Components/useUnsavedChangesGuard";
 import {
+    MAX_ADDRESS_LENGTH,
     MAX_NAME_LENGTH,
     MAX_PHONE_LENGTH,
     MAX_PIN_ACCURACY_M,
-    MAX_REASON_LENGTH,
 } from "../../Config/constants";
 import { formatDistance } from "../../Config/formatters";
 import { CUSTOMER_TYPE_LABELS, toOptions } from "../../Config/labels";
+import { isAdmin } from "../../Config/roles";
+import { OUTLET_SCHEMA } from "../../Domain/forms/outletForm";
 import { findPossibleDuplicates } from "../../Domain/outletDuplicates";
-import { collectSubtreeIds } from "../../Domain/records";
+import { collectSubtreeIds } from "../../Domain/tree";
 import { useAccount } from "../../Stores/ServicesContext";
 import { useActiveSession } from "../../Stores/useDuty";
 import { useProfile, useRecords } from "../../Stores/useRecords";
@@ -31,17 +32,6 @@ import useWatchedPosition from "./useWatchedPosition";
 
 const TYPE_OPTIONS = toOptions(CUSTOMER_TYPE_LABELS);
 const MAX_SHOWN_DUPLICATE_COUNT = 3;
-
-const OUTLET_SCHEMA = z.object({
-    name: z.string().trim().min(1, "Enter the shop's name."),
-    type: z.string(),
-    territoryId: z.string("Choose a territory."),
-    phone: z
-        .string()
-        .trim()
-        .regex(/^(\+?[\d\s()-]{6,})?$/, "Enter a phone number, in digits."),
-    address: z.string().trim(),
-});
 
 const describeDuplicate = ({ reason, distanceM }) =>
     reason === "SAME_PHONE"
@@ -54,7 +44,7 @@ const useOwnTerritoryOptions = () => {
     return useMemo(() => {
         const ownIds = user.territoryIds.flatMap(id => collectSubtreeIds(id, territories));
         return territories
-            .filter(({ id }) => user.role === "ADMIN" || ownIds.includes(id))
+            .filter(({ id }) => isAdmin(user) || ownIds.includes(id))
             .map(({ id, name }) => ({ value: id, label: name }));
     }, [user, territories]);
 };
@@ -162,7 +152,7 @@ const NewOutletScreen = ({ navigation }) => {
                     control={control}
                     name="address"
                     label="Address"
-                    maxLength={MAX_REASON_LENGTH}
+                    maxLength={MAX_ADDRESS_LENGTH}
                 />
             </Card>
             {duplicates.length > 0 && !formState.isSubmitting && (

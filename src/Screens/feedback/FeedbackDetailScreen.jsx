@@ -1,6 +1,6 @@
+import RecordDetailFrame from "../../Components/records/RecordDetailFrame";
+import { FEEDBACK } from "../../Components/records/recordTypes";
 import { FEEDBACK_KIND_LABELS } from "../../Config/labels";
-import RecordDetailScreen from "../records/RecordDetailScreen";
-import { FEEDBACK } from "../records/recordTypes";
 
 const describeRecord = record => ({
     facts: { Item: record.itemName },
@@ -8,7 +8,7 @@ const describeRecord = record => ({
 });
 
 const FeedbackDetailScreen = () => (
-    <RecordDetailScreen type={FEEDBACK} describeRecord={describeRecord} />
+    <RecordDetailFrame type={FEEDBACK} describeRecord={describeRecord} />
 );
 
 export default FeedbackDetailScreen;

@@ -1,14 +1,14 @@
 import Card from "../../Components/Card";
 import ChoiceField from "../../Components/ChoiceField";
+import PhotoField from "../../Components/photos/PhotoField";
+import CachedRecordField from "../../Components/records/CachedRecordField";
+import RecordFormFrame from "../../Components/records/RecordFormFrame";
+import { FEEDBACK } from "../../Components/records/recordTypes";
+import useRecordForm from "../../Components/records/useRecordForm";
 import TextField from "../../Components/TextField";
 import { MAX_NOTES_LENGTH } from "../../Config/constants";
 import { FEEDBACK_KIND_LABELS, toOptions } from "../../Config/labels";
-import { feedbackSchema } from "../../Domain/fieldRecordSchemas";
-import PhotoField from "../photos/PhotoField";
-import CachedRecordField from "../records/CachedRecordField";
-import RecordFormScreen from "../records/RecordFormScreen";
-import { FEEDBACK } from "../records/recordTypes";
-import useRecordForm from "../records/useRecordForm";
+import { FEEDBACK_SCHEMA } from "../../Domain/forms/fieldRecordForms";
 
 const KIND_OPTIONS = toOptions(FEEDBACK_KIND_LABELS);
 
@@ -16,13 +16,13 @@ const FeedbackFormScreen = ({ route }) => {
     const customerId = route.params?.customerId ?? null;
     const form = useRecordForm({
         type: FEEDBACK,
-        schema: feedbackSchema,
+        schema: FEEDBACK_SCHEMA,
         emptyValues: { customerId, itemId: null, kind: "COMPLAINT", text: "", photoUrls: [] },
     });
     const { control } = form;
 
     return (
-        <RecordFormScreen form={form}>
+        <RecordFormFrame form={form}>
             <Card>
                 <CachedRecordField
                     control={control}
@@ -50,7 +50,7 @@ const FeedbackFormScreen = ({ route }) => {
             <Card>
                 <PhotoField form={form} />
             </Card>
-        </RecordFormScreen>
+        </RecordFormFrame>
     );
 };
 

@@ -1,6 +1,6 @@
-import RecordListScreen from "../records/RecordListScreen";
-import { FEEDBACK } from "../records/recordTypes";
+import RecordListFrame from "../../Components/records/RecordListFrame";
+import { FEEDBACK } from "../../Components/records/recordTypes";
 
-const FeedbackListScreen = () => <RecordListScreen type={FEEDBACK} />;
+const FeedbackListScreen = () => <RecordListFrame type={FEEDBACK} />;
 
 export default FeedbackListScreen;

@@ -1,10 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import AppText from "../../Components/AppText";
+import buildDayStats from "../../Components/buildDayStats";
 import Button from "../../Components/Button";
 import Card from "../../Components/Card";
 import ChipRow from "../../Components/ChipRow";
 import Divider from "../../Components/Divider";
+import useStartDay from "../../Components/duty/useStartDay";
 import StatRow from "../../Components/StatRow";
 import StatusChip from "../../Components/StatusChip";
 import useErrorToast from "../../Components/useErrorToast";
@@ -13,17 +15,15 @@ import {
     formatCount,
     formatDuration,
     formatKilometres,
-    formatTime,
+    formatTimeRange,
     joinDetails,
 } from "../../Config/formatters";
 import { spacing } from "../../Config/theme";
-import { findReportInForce } from "../../Domain/duty";
+import { findReportInForce } from "../../Domain/dayReports";
 import { useAccount } from "../../Stores/ServicesContext";
 import { useActiveSession } from "../../Stores/useDuty";
 import { useDayFigures } from "../../Stores/useFigures";
 import { useRecords } from "../../Stores/useRecords";
-import buildDayStats from "./buildDayStats";
-import useStartDay from "./useStartDay";
 
 const END_DAY_PROMPT = {
     title: "End your day?",
@@ -42,7 +42,6 @@ const describeDay = ({ isOnDuty, figures, stopCount }) => {
         };
     }
     const { endAt } = sessions.at(-1);
-    const startTime = formatTime(sessions[0].startAt);
     const openChip = isOnDuty
         ? { label: "On duty", icon: "radio", tone: "success" }
         : { label: "On another phone", icon: "smartphone", tone: "warning" };
@@ -50,7 +49,7 @@ const describeDay = ({ isOnDuty, figures, stopCount }) => {
         chip: endAt ? { label: "Day ended", icon: "check" } : openChip,
         headline: formatDuration(durationMs),
         detail: joinDetails(
-            endAt ? `${startTime} – ${formatTime(endAt)}` : `Since ${startTime}`,
+            formatTimeRange(sessions[0].startAt, endAt),
             formatKilometres(distanceKm),
         ),
     };
@@ -99,7 +98,7 @@ const DutyCard = ({ today, stopCount }) => {
                 )}
             </View>
             <Divider />
-            <StatRow stats={buildDayStats(figures, stopCount)} />
+            <StatRow stats={buildDayStats({ ...figures, plannedStopCount: stopCount })} />
         </Card>
     );
 };

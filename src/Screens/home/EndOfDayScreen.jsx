@@ -3,6 +3,7 @@ import Banner from "../../Components/Banner";
 import Button from "../../Components/Button";
 import CacheState from "../../Components/CacheState";
 import Card from "../../Components/Card";
+import DaySummary from "../../Components/duty/DaySummary";
 import OfflineBanner from "../../Components/OfflineBanner";
 import Screen from "../../Components/Screen";
 import TextBox from "../../Components/TextBox";
@@ -16,7 +17,6 @@ import { useAccount } from "../../Stores/ServicesContext";
 import { useCartLines } from "../../Stores/useCart";
 import { useActiveSession, useOpenVisit } from "../../Stores/useDuty";
 import { useToday } from "../../Stores/useNow";
-import DaySummary from "./DaySummary";
 
 const OpenVisitWarning = ({ navigation }) => {
     const visit = useOpenVisit();

@@ -7,20 +7,20 @@ import Screen from "../../Components/Screen";
 import SectionTitle from "../../Components/SectionTitle";
 import useIsNarrow from "../../Components/useIsNarrow";
 import { formatDate, joinDetails } from "../../Config/formatters";
+import { isAdmin, isSupervisor } from "../../Config/roles";
 import { getHour, toMonth } from "../../Domain/dates";
 import SideMenu from "../../Routes/SideMenu";
-import { useAccount } from "../../Stores/ServicesContext";
 import { useBeat, useBeatName } from "../../Stores/useBeat";
 import { useToday } from "../../Stores/useNow";
 import { useProfile } from "../../Stores/useRecords";
-import { useIsOnline, useUploadCounts } from "../../Stores/useSyncStatus";
-import SetupChecklistCard from "../admin/SetupChecklistCard";
-import TeamSummaryCard from "../team/TeamSummaryCard";
+import { useIsOnline, useRefreshAll, useUploadCounts } from "../../Stores/useSyncStatus";
 import DutyCard from "./DutyCard";
 import HomeNotices from "./HomeNotices";
 import ModuleTiles from "./ModuleTiles";
+import MonthProgressCard from "./MonthProgressCard";
 import NextStopCard from "./NextStopCard";
-import TargetCard from "./TargetCard";
+import SetupChecklistCard from "./SetupChecklistCard";
+import TeamSummaryCard from "./TeamSummaryCard";
 import { ADMIN_TILES, FIELD_TILES, TEAM_TILES } from "./tiles";
 import usePermissionsIntroduction from "./usePermissionsIntroduction";
 
@@ -56,7 +56,7 @@ const TeamSection = () => (
 );
 
 const HomeScreen = ({ navigation }) => {
-    const { scheduler, queryClient } = useAccount();
+    const refreshAll = useRefreshAll();
     const { user, company } = useProfile();
     const today = useToday();
     const { stops } = useBeat(today);
@@ -80,20 +80,20 @@ const HomeScreen = ({ navigation }) => {
             leftAction={{ icon: "menu", label: "Menu", onPress: () => setIsMenuOpen(true) }}
             right={<UploadsChip onPress={() => navigation.navigate("Uploads")} />}
             banner={<HomeNotices />}
-            onRefresh={() => Promise.all([scheduler.refresh(), queryClient.invalidateQueries()])}
+            onRefresh={refreshAll}
         >
-            {user.role === "ADMIN" && (
+            {isAdmin(user) && (
                 <>
                     <SetupChecklistCard />
                     <ModuleTiles tiles={ADMIN_TILES} />
                     <SectionTitle title="Field team" />
                 </>
             )}
-            {user.role !== "SE" && <TeamSection />}
+            {isSupervisor(user) && <TeamSection />}
             <CacheState collection="customers" skeleton="card">
                 <DutyCard today={today} stopCount={stops.length} />
                 <NextStopCard stops={stops} />
-                <TargetCard month={toMonth(today)} />
+                <MonthProgressCard month={toMonth(today)} />
             </CacheState>
             <ModuleTiles tiles={FIELD_TILES} />
             {isMenuOpen && <SideMenu onClose={() => setIsMenuOpen(false)} />}

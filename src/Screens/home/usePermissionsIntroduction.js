@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
+import { isAdmin } from "../../Config/roles";
 import { findMissingDutyPermission } from "../../Services/field/duty";
 import { useAccount } from "../../Stores/ServicesContext";
 
@@ -17,7 +18,7 @@ const usePermissionsIntroduction = () => {
                 await drafts.save(INTRODUCTION_KEY, true);
             }
         };
-        if (records.getProfile().user.role !== "ADMIN" && !drafts.get(INTRODUCTION_KEY)) {
+        if (!isAdmin(records.getProfile().user) && !drafts.get(INTRODUCTION_KEY)) {
             // Start day checks the permissions again, so a failure here costs nothing.
             introducePermissions().catch(() => {});
         }

@@ -1,11 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import AppText from "../../Components/AppText";
-import Banner from "../../Components/Banner";
 import Button from "../../Components/Button";
 import Card from "../../Components/Card";
 import ListRow from "../../Components/ListRow";
 import UploadChip from "../../Components/UploadChip";
+import UploadFailureBanner from "../../Components/UploadFailureBanner";
 import { formatDate } from "../../Config/formatters";
 import { LEAVE_STATUS_LABELS } from "../../Config/labels";
 import { spacing } from "../../Config/theme";
@@ -26,7 +25,6 @@ const describeProgress = request => {
 };
 
 const LeaveCard = ({ request, onCancel }) => {
-    const navigation = useNavigation();
     const { status, uploadStatus, isCancelRequested } = request;
     const dates = formatLeaveDates(request);
     const progress = describeProgress(request);
@@ -55,13 +53,10 @@ const LeaveCard = ({ request, onCancel }) => {
                     {progress}
                 </AppText>
             )}
-            {uploadStatus === "FAILED" && (
-                <Banner
-                    tone="error"
-                    message={`Your ${isCancelRequested ? "cancellation" : "request"} wasn't accepted.`}
-                    action={{ label: "See why", onPress: () => navigation.navigate("Uploads") }}
-                />
-            )}
+            <UploadFailureBanner
+                record={request}
+                subject={isCancelRequested ? "Your cancellation" : "Your request"}
+            />
             {isAwaitingDecision(request) && (
                 <Button
                     isCompact

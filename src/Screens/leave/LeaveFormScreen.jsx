@@ -15,10 +15,10 @@ import { MAX_REASON_LENGTH } from "../../Config/constants";
 import { formatCount } from "../../Config/formatters";
 import { LEAVE_TYPE_LABELS, toOptions } from "../../Config/labels";
 import { countDays } from "../../Domain/dates";
+import { createLeaveSchema } from "../../Domain/forms/leaveForm";
 import { requestLeave } from "../../Services/leave/leaveRequests";
 import { useAccount } from "../../Stores/ServicesContext";
 import { useProfile, useRecords } from "../../Stores/useRecords";
-import { createLeaveSchema } from "./leaveSchema";
 
 const TYPE_OPTIONS = toOptions(LEAVE_TYPE_LABELS);
 

@@ -1,18 +1,23 @@
 import { useOrderQuery } from "../../Api/orders";
-import Banner from "../../Components/Banner";
 import Card from "../../Components/Card";
 import DetailRow from "../../Components/DetailRow";
 import ListRow from "../../Components/ListRow";
 import LoadState from "../../Components/LoadState";
 import OfflineBanner from "../../Components/OfflineBanner";
+import OrderStatusChip from "../../Components/orders/OrderStatusChip";
+import {
+    createOrderSummary,
+    describeLinePrice,
+    getOrderTitle,
+} from "../../Components/orders/orderText";
 import Screen from "../../Components/Screen";
+import UploadFailureBanner from "../../Components/UploadFailureBanner";
 import useErrorToast from "../../Components/useErrorToast";
 import {
     formatCount,
-    formatDate,
     formatDateTime,
+    formatFullDateTime,
     formatMoney,
-    formatTime,
     joinDetails,
 } from "../../Config/formatters";
 import { isSupervisor } from "../../Config/roles";
@@ -22,10 +27,8 @@ import { usePlatform } from "../../Stores/PlatformContext";
 import { useToday } from "../../Stores/useNow";
 import { useIsCached, useProfile, useRecord, useRecords } from "../../Stores/useRecords";
 import OrderActions from "./OrderActions";
-import OrderStatusChip from "./OrderStatusChip";
-import { createOrderSummary, describeLinePrice, getOrderTitle } from "./orderText";
 
-const OrderDetail = ({ order, navigation }) => {
+const OrderDetail = ({ order }) => {
     const { shareSheet } = usePlatform();
     const { user, company } = useProfile();
     const withErrorToast = useErrorToast();
@@ -51,18 +54,9 @@ const OrderDetail = ({ order, navigation }) => {
                 (canCancel || canRefill) && <OrderActions {...{ order, canCancel, canRefill }} />
             }
         >
-            {order.uploadStatus === "FAILED" && (
-                <Banner
-                    tone="error"
-                    message="The server didn't accept this."
-                    action={{ label: "Review", onPress: () => navigation.navigate("Uploads") }}
-                />
-            )}
+            <UploadFailureBanner record={order} />
             <Card title="Summary" trailing={<OrderStatusChip order={order} />}>
-                <DetailRow
-                    label="Taken"
-                    value={`${formatDate(order.placedAt)}, ${formatTime(order.placedAt)}`}
-                />
+                <DetailRow label="Taken" value={formatFullDateTime(order.placedAt)} />
                 <DetailRow label="By" value={order.userName ?? user.name} />
                 {order.remarks ? (
                     <DetailRow isStacked label="Remarks" value={order.remarks} />
@@ -90,7 +84,7 @@ const OrderDetail = ({ order, navigation }) => {
     );
 };
 
-const OrderDetailScreen = ({ navigation, route }) => {
+const OrderDetailScreen = ({ route }) => {
     const { orderId } = route.params;
     const ownOrder = useRecord("orders", orderId);
     const query = useOrderQuery(orderId, { enabled: ownOrder === undefined });
@@ -100,7 +94,7 @@ const OrderDetailScreen = ({ navigation, route }) => {
     const order = ownOrder ?? query.data ?? historyOrder;
 
     return order ? (
-        <OrderDetail order={order} navigation={navigation} />
+        <OrderDetail order={order} />
     ) : (
         <Screen title="Order">
             <LoadState skeleton="card" error={query.error} onRetry={() => query.refetch()} />

@@ -5,15 +5,15 @@ import OfflineBanner from "../../Components/OfflineBanner";
 import QueryState from "../../Components/QueryState";
 import Screen from "../../Components/Screen";
 import SegmentedControl from "../../Components/SegmentedControl";
+import EmptyTeam from "../../Components/team/EmptyTeam";
 import { formatDate, formatDateRange, formatMonth } from "../../Config/formatters";
 import { toOptions } from "../../Config/labels";
 import { addDays } from "../../Domain/dates";
 import { getPeriod } from "../../Domain/periods";
 import { useToday } from "../../Stores/useNow";
 import { useRecord } from "../../Stores/useRecords";
-import AttentionCard from "../attention/AttentionCard";
-import EmptyTeam from "../team/EmptyTeam";
 import ActivityCard from "./ActivityCard";
+import AttentionCard from "./AttentionCard";
 import RankingRow from "./RankingRow";
 import ValueCard from "./ValueCard";
 

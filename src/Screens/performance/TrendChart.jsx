@@ -5,8 +5,8 @@ import { Rect } from "react-native-svg";
 import AppText from "../../Components/AppText";
 import {
     formatDate,
-    formatDateRange,
     formatRoundedMoney,
+    formatShortDate,
     joinDetails,
 } from "../../Config/formatters";
 import { colors, spacing } from "../../Config/theme";
@@ -77,7 +77,7 @@ const TrendChart = ({ trend, today }) => {
             </View>
             <View style={styles.captions}>
                 <AppText variant="caption" color="textSecondary">
-                    {formatDateRange(days[0].date, days[0].date)}
+                    {formatShortDate(days[0].date)}
                 </AppText>
                 <AppText variant="captionMedium" color="primary">
                     {describeDay(selectedDay)}

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Banner from "../../Components/Banner";
@@ -6,6 +5,8 @@ import BottomSheet from "../../Components/BottomSheet";
 import Button from "../../Components/Button";
 import EmptyState from "../../Components/EmptyState";
 import FilterChips from "../../Components/FilterChips";
+import FilteredList from "../../Components/FilteredList";
+import NoMatchState from "../../Components/NoMatchState";
 import OptionRow from "../../Components/OptionRow";
 import SearchField from "../../Components/SearchField";
 import SectionTitle from "../../Components/SectionTitle";
@@ -14,15 +15,8 @@ import { CUSTOMER_TYPE_LABELS } from "../../Config/labels";
 import { spacing } from "../../Config/theme";
 import { MAX_STOP_COUNT } from "../../Domain/planEditing";
 import { useRecordsById } from "../../Stores/useRecords";
-import { useCustomerCandidates } from "./useCustomerCandidates";
+import useCustomerCandidates from "./useCustomerCandidates";
 
-const SCROLL_ANCHORING = { disabled: true };
-
-const NO_MATCH = {
-    icon: "search",
-    title: "No match",
-    message: "Check the spelling or try another territory.",
-};
 const NO_CANDIDATES = {
     icon: "users",
     title: "No customers to add",
@@ -45,8 +39,8 @@ const AddCustomersSheet = ({ customers, stops, onAdd, onClose }) => {
     const unselectedMatches = matches.filter(({ id }) => !selectedIds.has(id));
     const excessCount = stops.length + selection.length - MAX_STOP_COUNT;
 
-    const select = added => setSelection([...selection, ...added]);
-    const deselect = removed => {
+    const selectCustomers = added => setSelection([...selection, ...added]);
+    const deselectCustomers = removed => {
         const removedIds = new Set(removed.map(({ id }) => id));
         setSelection(selection.filter(({ id }) => !removedIds.has(id)));
     };
@@ -66,7 +60,9 @@ const AddCustomersSheet = ({ customers, stops, onAdd, onClose }) => {
                 territoriesById.get(customer.territoryId)?.name,
             )}
             isSelected={selectedIds.has(customer.id)}
-            onPress={() => (selectedIds.has(customer.id) ? deselect : select)([customer])}
+            onPress={() =>
+                (selectedIds.has(customer.id) ? deselectCustomers : selectCustomers)([customer])
+            }
         />
     );
 
@@ -110,22 +106,29 @@ const AddCustomersSheet = ({ customers, stops, onAdd, onClose }) => {
                         title={formatCount(matches.length, "customer")}
                         action={
                             unselectedMatches.length > 0
-                                ? { label: "Select all", onPress: () => select(unselectedMatches) }
-                                : { label: "Clear", onPress: () => deselect(matches) }
+                                ? {
+                                      label: "Select all",
+                                      onPress: () => selectCustomers(unselectedMatches),
+                                  }
+                                : { label: "Clear", onPress: () => deselectCustomers(matches) }
                         }
                     />
                 )}
             </View>
-            <FlashList
+            <FilteredList
                 // A new filter remounts the list, which returns it to the first match.
                 key={`${territoryId} ${query}`}
                 data={matches}
                 keyExtractor={({ id }) => id}
                 renderItem={renderCustomer}
-                maintainVisibleContentPosition={SCROLL_ANCHORING}
-                keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.list}
-                ListEmptyComponent={<EmptyState {...(query ? NO_MATCH : NO_CANDIDATES)} />}
+                ListEmptyComponent={
+                    query ? (
+                        <NoMatchState message="Check the spelling or try another territory." />
+                    ) : (
+                        <EmptyState {...NO_CANDIDATES} />
+                    )
+                }
             />
         </BottomSheet>
     );

@@ -1,6 +1,6 @@
 import SegmentedControl from "../../Components/SegmentedControl";
 import WeekStrip from "../../Components/WeekStrip";
-import { formatDateRange } from "../../Config/formatters";
+import { formatShortDate } from "../../Config/formatters";
 import { formatWeekdayOfDate } from "./planFormats";
 
 /** Selects a date, and whether the plan is for that date alone or for its weekday. */
@@ -15,7 +15,7 @@ const PlanDayPicker = ({ day, today, onChange }) => (
             label="Repeat"
             options={[
                 { value: "WEEKLY", label: `Every ${formatWeekdayOfDate(day.date)}` },
-                { value: "DAILY", label: `Only ${formatDateRange(day.date, day.date)}` },
+                { value: "DAILY", label: `Only ${formatShortDate(day.date)}` },
             ]}
             value={day.kind}
             onChange={kind => kind !== day.kind && onChange({ ...day, kind })}

@@ -20,8 +20,8 @@ import { formatPlanDay } from "./planFormats";
 import PlanScopeBanner from "./PlanScopeBanner";
 import PlanStops from "./PlanStops";
 import PlanUserPicker from "./PlanUserPicker";
-import { usePlanActions } from "./usePlanActions";
-import { usePlanDraft } from "./usePlanDraft";
+import usePlanActions from "./usePlanActions";
+import usePlanDraft from "./usePlanDraft";
 
 const PastDateNotice = ({ date, onSelectDate }) => {
     const nextWeekDate = addDays(date, 7);

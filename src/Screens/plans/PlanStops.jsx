@@ -4,6 +4,8 @@ import Button from "../../Components/Button";
 import ButtonRow from "../../Components/ButtonRow";
 import Card from "../../Components/Card";
 import EmptyState from "../../Components/EmptyState";
+import RouteMap from "../../Components/routing/RouteMap";
+import ShortenRouteSheet from "../../Components/routing/ShortenRouteSheet";
 import { formatCount, formatKilometres } from "../../Config/formatters";
 import { computePathLengthM, hasCoordinates } from "../../Domain/geo";
 import { useRecordsById } from "../../Stores/useRecords";
@@ -12,8 +14,6 @@ import CopyPlanSheet from "./CopyPlanSheet";
 import MoveStopSheet from "./MoveStopSheet";
 import { formatPlanDay } from "./planFormats";
 import PlanStopRow from "./PlanStopRow";
-import RouteMap from "./RouteMap";
-import ShortenRouteSheet from "./ShortenRouteSheet";
 
 // The first stop stays first, so fewer pins allow only one order.
 const MIN_REORDERABLE_PIN_COUNT = 3;

@@ -1,20 +1,11 @@
 import { useMemo, useState } from "react";
 import PickerSheet from "../../Components/PickerSheet";
 import SelectBox from "../../Components/SelectBox";
-import { joinDetails } from "../../Config/formatters";
-import { ROLE_LABELS } from "../../Config/labels";
+import { toUserOption } from "../../Config/labels";
 
 const PlanUserPicker = ({ users, value, onChange }) => {
     const [isOpen, setIsOpen] = useState(false);
-    const options = useMemo(
-        () =>
-            users.map(({ id, name, employeeCode, role }) => ({
-                value: id,
-                label: name,
-                description: joinDetails(employeeCode, ROLE_LABELS[role]),
-            })),
-        [users],
-    );
+    const options = useMemo(() => users.map(toUserOption), [users]);
 
     return (
         <>

@@ -1,7 +1,7 @@
 import { useMemo } from "react";
-import { collectSubtreeIds } from "../../Domain/records";
-import { createSearchIndex, searchRecords } from "../../Domain/search";
+import { collectSubtreeIds } from "../../Domain/tree";
 import { useRecords } from "../../Stores/useRecords";
+import { useSearch } from "../../Stores/useSearch";
 
 const getSearchText = ({ name, code, address }) => `${name} ${code} ${address ?? ""}`;
 
@@ -9,9 +9,9 @@ const getSearchText = ({ name, code, address }) => `${name} ${code} ${address ??
  * Returns the `matches` among the `customers` that are not yet `stops`, and the options of the
  * territory filter. A null `territoryId` matches every territory.
  */
-export const useCustomerCandidates = ({ customers, stops, territoryId, query }) => {
+const useCustomerCandidates = ({ customers, stops, territoryId, query }) => {
     const territories = useRecords("territories");
-    const index = useMemo(() => createSearchIndex(customers, getSearchText), [customers]);
+    const textMatches = useSearch(customers, getSearchText, query);
 
     const territoryOptions = useMemo(() => {
         const usedIds = new Set(customers.map(customer => customer.territoryId));
@@ -24,11 +24,13 @@ export const useCustomerCandidates = ({ customers, stops, territoryId, query }) 
     const matches = useMemo(() => {
         const stopIds = new Set(stops.map(({ id }) => id));
         const territoryIds = territoryId && new Set(collectSubtreeIds(territoryId, territories));
-        return searchRecords(index, query).filter(
+        return textMatches.filter(
             customer =>
                 !stopIds.has(customer.id) && (territoryIds?.has(customer.territoryId) ?? true),
         );
-    }, [index, query, stops, territoryId, territories]);
+    }, [textMatches, stops, territoryId, territories]);
 
     return { matches, territoryOptions };
 };
+
+export default useCustomerCandidates;

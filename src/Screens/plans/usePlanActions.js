@@ -11,7 +11,7 @@ const PLAN_MESSAGES = {
 };
 
 /** Returns the editor's two writes, each with its confirmation and error message. */
-export const usePlanActions = ({ userId, day, draft }) => {
+const usePlanActions = ({ userId, day, draft }) => {
     const { savePlan, removeDailyPlan } = usePlanWrites(userId);
     const { confirmAction, showToast } = useOverlay();
     const withErrorToast = useErrorToast(PLAN_MESSAGES);
@@ -42,3 +42,5 @@ export const usePlanActions = ({ userId, day, draft }) => {
 
     return { saveDraft, removePlan };
 };
+
+export default usePlanActions;

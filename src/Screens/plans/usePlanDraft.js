@@ -7,7 +7,7 @@ import { useRecords } from "../../Stores/useRecords";
  * Holds the unsaved stops of `day` in `schedule`, which is undefined while it loads. `stops` and
  * `customers` hold only the customers that may be planned; `omittedCount` counts the other stops.
  */
-export const usePlanDraft = (schedule, day) => {
+const usePlanDraft = (schedule, day) => {
     const [draftIds, setDraftIds] = useState(null);
     const visibleCustomers = useRecords("customers");
     const plannableTerritoryIds = schedule?.territoryIds;
@@ -35,3 +35,5 @@ export const usePlanDraft = (schedule, day) => {
         discard: () => setDraftIds(currentIds => (currentIds === draftIds ? null : currentIds)),
     };
 };
+
+export default usePlanDraft;

@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { useController, useForm } from "react-hook-form";
-import { v4 as createUuid } from "uuid";
+import { v4 as createId } from "uuid";
 import { usePublishPriceList } from "../../Api/priceLists";
 import Banner from "../../Components/Banner";
 import Button from "../../Components/Button";
@@ -15,7 +15,7 @@ import useErrorToast from "../../Components/useErrorToast";
 import useOverlay from "../../Components/useOverlay";
 import useUnsavedChangesGuard from "../../Components/useUnsavedChangesGuard";
 import { formatMonth } from "../../Config/formatters";
-import { MAX_VERSION_LENGTH, priceListSchema } from "../../Domain/priceLists";
+import { MAX_VERSION_LENGTH, PRICE_LIST_SCHEMA } from "../../Domain/forms/priceListForm";
 import { closeScreen } from "../../Routes/closeScreen";
 import { PDF_MIME_TYPE, uploadPdf } from "../../Services/records/priceListFiles";
 import { useAccount } from "../../Stores/ServicesContext";
@@ -37,9 +37,9 @@ const AdminPriceListFormScreen = ({ navigation }) => {
     const withErrorToast = useErrorToast(UPLOAD_ERROR_MESSAGES);
     const { showToast } = useOverlay();
     // One ID for every attempt, so that a retry after a lost reply publishes one list.
-    const [id] = useState(() => createUuid());
+    const [id] = useState(() => createId());
     const { control, handleSubmit, formState } = useForm({
-        resolver: zodResolver(priceListSchema),
+        resolver: zodResolver(PRICE_LIST_SCHEMA),
         defaultValues: { document: null, version: "", effectiveFrom: today },
     });
     const { field, fieldState } = useController({ control, name: "document" });
@@ -48,7 +48,7 @@ const AdminPriceListFormScreen = ({ navigation }) => {
     const pickDocument = withErrorToast(async () => {
         const document = await account.platform.documentPicker.pickDocument([PDF_MIME_TYPE]);
         if (document) {
-            field.onChange({ ...document, mediaId: createUuid() });
+            field.onChange({ ...document, mediaId: createId() });
         }
     });
 

@@ -6,6 +6,7 @@ import EmptyState from "../../Components/EmptyState";
 import IconButton from "../../Components/IconButton";
 import ListRow from "../../Components/ListRow";
 import OfflineBanner from "../../Components/OfflineBanner";
+import PageFooter from "../../Components/PageFooter";
 import QueryState from "../../Components/QueryState";
 import Screen from "../../Components/Screen";
 import StatusChip from "../../Components/StatusChip";
@@ -15,7 +16,6 @@ import { formatDate } from "../../Config/formatters";
 import { getPriceListStatus } from "../../Domain/priceLists";
 import { useToday } from "../../Stores/useNow";
 import { useIsOnline } from "../../Stores/useSyncStatus";
-import PageFooter from "../records/PageFooter";
 
 const STATUS_CHIPS = {
     IN_FORCE: { label: "In force", tone: "success" },

@@ -6,6 +6,7 @@ import Card from "../../Components/Card";
 import CardList from "../../Components/CardList";
 import EmptyState from "../../Components/EmptyState";
 import ListRow from "../../Components/ListRow";
+import NoMatchState from "../../Components/NoMatchState";
 import OfflineBanner from "../../Components/OfflineBanner";
 import Screen from "../../Components/Screen";
 import SearchField from "../../Components/SearchField";
@@ -81,11 +82,7 @@ const PriceListScreen = () => {
         </>
     );
     const emptyState = searchText ? (
-        <EmptyState
-            icon="search"
-            title="No match"
-            message="Check the spelling or try the item's code."
-        />
+        <NoMatchState message="Check the spelling or try the item's code." />
     ) : (
         <EmptyState
             icon="package"

@@ -1,7 +1,7 @@
+import RecordDetailFrame from "../../Components/records/RecordDetailFrame";
+import { PROMOTION } from "../../Components/records/recordTypes";
 import { formatNumber } from "../../Config/formatters";
 import { PROMOTION_TYPE_LABELS } from "../../Config/labels";
-import RecordDetailScreen from "../records/RecordDetailScreen";
-import { PROMOTION } from "../records/recordTypes";
 
 const describeRecord = record => ({
     facts: { Type: PROMOTION_TYPE_LABELS[record.type], Attendees: formatNumber(record.attendees) },
@@ -9,7 +9,7 @@ const describeRecord = record => ({
 });
 
 const PromotionDetailScreen = () => (
-    <RecordDetailScreen type={PROMOTION} describeRecord={describeRecord} />
+    <RecordDetailFrame type={PROMOTION} describeRecord={describeRecord} />
 );
 
 export default PromotionDetailScreen;

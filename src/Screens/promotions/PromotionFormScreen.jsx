@@ -1,15 +1,15 @@
 import Card from "../../Components/Card";
 import ChoiceField from "../../Components/ChoiceField";
 import DateField from "../../Components/DateField";
+import PhotoField from "../../Components/photos/PhotoField";
+import RecordFormFrame from "../../Components/records/RecordFormFrame";
+import { PROMOTION } from "../../Components/records/recordTypes";
+import useRecordForm from "../../Components/records/useRecordForm";
 import TextField from "../../Components/TextField";
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from "../../Config/constants";
 import { PROMOTION_TYPE_LABELS, toOptions } from "../../Config/labels";
-import { promotionSchema } from "../../Domain/fieldRecordSchemas";
+import { PROMOTION_SCHEMA } from "../../Domain/forms/fieldRecordForms";
 import { useToday } from "../../Stores/useNow";
-import PhotoField from "../photos/PhotoField";
-import RecordFormScreen from "../records/RecordFormScreen";
-import { PROMOTION } from "../records/recordTypes";
-import useRecordForm from "../records/useRecordForm";
 
 const TYPE_OPTIONS = toOptions(PROMOTION_TYPE_LABELS);
 const EMPTY_VALUES = { type: "RETAILER_MEET", place: "", attendees: "", notes: "", photoUrls: [] };
@@ -18,13 +18,13 @@ const PromotionFormScreen = () => {
     const today = useToday();
     const form = useRecordForm({
         type: PROMOTION,
-        schema: promotionSchema,
+        schema: PROMOTION_SCHEMA,
         emptyValues: { ...EMPTY_VALUES, date: today },
     });
     const { control } = form;
 
     return (
-        <RecordFormScreen form={form}>
+        <RecordFormFrame form={form}>
             <Card>
                 <ChoiceField control={control} name="type" label="Type" options={TYPE_OPTIONS} />
                 <DateField control={control} name="date" label="Date" maximumDate={today} />
@@ -54,7 +54,7 @@ const PromotionFormScreen = () => {
             <Card>
                 <PhotoField form={form} isOptional />
             </Card>
-        </RecordFormScreen>
+        </RecordFormFrame>
     );
 };
 

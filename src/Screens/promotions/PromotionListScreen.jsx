@@ -1,6 +1,6 @@
-import RecordListScreen from "../records/RecordListScreen";
-import { PROMOTION } from "../records/recordTypes";
+import RecordListFrame from "../../Components/records/RecordListFrame";
+import { PROMOTION } from "../../Components/records/recordTypes";
 
-const PromotionListScreen = () => <RecordListScreen type={PROMOTION} />;
+const PromotionListScreen = () => <RecordListFrame type={PROMOTION} />;
 
 export default PromotionListScreen;

@@ -1,7 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect } from "react";
 import { useForm, useWatch } from "react-hook-form";
-import { z } from "zod";
 import Button from "../../Components/Button";
 import Card from "../../Components/Card";
 import ChoiceField from "../../Components/ChoiceField";
@@ -13,27 +12,14 @@ import useErrorToast from "../../Components/useErrorToast";
 import useOverlay from "../../Components/useOverlay";
 import useUnsavedChangesGuard from "../../Components/useUnsavedChangesGuard";
 import { MAX_NOTES_LENGTH } from "../../Config/constants";
-import { getErrorMessage } from "../../Config/errorMessages";
 import { NON_VISIT_REASON_LABELS, toOptions } from "../../Config/labels";
-import { findNonVisitRefusal } from "../../Domain/dayReports";
-import { hasApprovedLeave } from "../../Domain/leave";
+import { createReportSchema } from "../../Domain/forms/nonVisitReportForm";
+import { findApprovedLeave } from "../../Domain/leave";
 import { useAccount } from "../../Stores/ServicesContext";
 import { useToday } from "../../Stores/useNow";
 import { useRecords } from "../../Stores/useRecords";
 
 const REASON_OPTIONS = toOptions(NON_VISIT_REASON_LABELS);
-
-const createReportSchema = knownRecords =>
-    z.object({
-        date: z.string().superRefine((date, context) => {
-            const code = findNonVisitRefusal({ date, ...knownRecords });
-            if (code) {
-                context.addIssue({ code: "custom", message: getErrorMessage({ code }) });
-            }
-        }),
-        nonVisitReason: z.string().min(1, "Choose a reason."),
-        notes: z.string().trim(),
-    });
 
 const NonVisitReportScreen = ({ navigation, route }) => {
     const { duty } = useAccount();
@@ -48,7 +34,7 @@ const NonVisitReportScreen = ({ navigation, route }) => {
     });
     const disableGuard = useUnsavedChangesGuard(formState.isDirty);
     const date = useWatch({ control, name: "date" });
-    const isOnLeave = hasApprovedLeave(useRecords("leaveRequests"), date);
+    const isOnLeave = findApprovedLeave(useRecords("leaveRequests"), date) !== undefined;
     const isReasonChosen = getFieldState("nonVisitReason", formState).isDirty;
 
     useEffect(() => {

@@ -1,12 +1,13 @@
 import Banner from "../../Components/Banner";
 import Card from "../../Components/Card";
 import DetailRow from "../../Components/DetailRow";
+import DaySummary from "../../Components/duty/DaySummary";
 import ListRow from "../../Components/ListRow";
 import Screen from "../../Components/Screen";
+import UploadFailureBanner from "../../Components/UploadFailureBanner";
 import { formatDate, formatDateTime } from "../../Config/formatters";
 import { NON_VISIT_REASON_LABELS, REPORT_KIND_LABELS } from "../../Config/labels";
 import { useProfile, useRecord } from "../../Stores/useRecords";
-import DaySummary from "../home/DaySummary";
 import ReportStatusChip from "./ReportStatusChip";
 
 /** Shows `route.params.report`, which may be a team member's. The user's own follows its upload. */
@@ -18,13 +19,7 @@ const ReportDetailScreen = ({ navigation, route }) => {
 
     return (
         <Screen title={REPORT_KIND_LABELS[kind]} subtitle={isOwn ? undefined : report.userName}>
-            {report.uploadStatus === "FAILED" && (
-                <Banner
-                    tone="error"
-                    message="This report wasn't accepted."
-                    action={{ label: "See why", onPress: () => navigation.navigate("Uploads") }}
-                />
-            )}
+            <UploadFailureBanner record={report} subject="This report" />
             {report.isSuperseded && (
                 <Banner message="A visit was made on this date, so this report no longer counts." />
             )}

@@ -8,8 +8,8 @@ import ListRow from "../../Components/ListRow";
 import OfflineBanner from "../../Components/OfflineBanner";
 import Screen from "../../Components/Screen";
 import SectionTitle from "../../Components/SectionTitle";
-import { formatCount, formatDate, joinDetails } from "../../Config/formatters";
-import { NON_VISIT_REASON_LABELS, REPORT_KIND_LABELS } from "../../Config/labels";
+import { formatCount, formatDate } from "../../Config/formatters";
+import { describeReport } from "../../Config/labels";
 import { findUnreportedDates } from "../../Domain/dayReports";
 import { sortNewestFirst } from "../../Domain/records";
 import { useAccount } from "../../Stores/ServicesContext";
@@ -63,10 +63,7 @@ const ReportListScreen = ({ navigation }) => {
         <ListRow
             {...REPORT_ICONS[report.kind]}
             title={formatDate(report.date)}
-            subtitle={joinDetails(
-                REPORT_KIND_LABELS[report.kind],
-                NON_VISIT_REASON_LABELS[report.nonVisitReason],
-            )}
+            subtitle={describeReport(report)}
             trailing={<ReportStatusChip report={report} />}
             onPress={() => navigation.navigate("ReportDetail", { report })}
         />

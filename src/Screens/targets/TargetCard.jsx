@@ -6,8 +6,8 @@ import ListRow from "../../Components/ListRow";
 import TextField from "../../Components/TextField";
 import { formatCount, formatRoundedMoney, joinDetails } from "../../Config/formatters";
 import { spacing } from "../../Config/theme";
+import { parseValueTarget } from "../../Domain/forms/targetForm";
 import { parseMoney } from "../../Domain/money";
-import { parseValueTarget } from "./targetForm";
 
 const formatTarget = target =>
     target

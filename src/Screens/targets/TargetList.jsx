@@ -1,9 +1,9 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { useFormState } from "react-hook-form";
 import Button from "../../Components/Button";
-import EmptyState from "../../Components/EmptyState";
+import NoMatchState from "../../Components/NoMatchState";
 import SearchField from "../../Components/SearchField";
-import { createSearchIndex, searchRecords } from "../../Domain/search";
+import { useSearch } from "../../Stores/useSearch";
 import TargetCard from "./TargetCard";
 
 // Text fields are not virtualised, so an administrator's long list is searched and paged.
@@ -16,8 +16,7 @@ const TargetList = ({ control, members, previousMonthName }) => {
     const [query, setQuery] = useState("");
     const [shownCount, setShownCount] = useState(PAGE_SIZE);
     const { errors } = useFormState({ control });
-    const index = useMemo(() => createSearchIndex(members, getSearchText), [members]);
-    const matches = searchRecords(index, query);
+    const matches = useSearch(members, getSearchText, query);
     const page = new Set(matches.slice(0, shownCount));
     const shownMembers = members.filter(member => page.has(member) || errors[member.userId]);
 
@@ -39,13 +38,7 @@ const TargetList = ({ control, members, previousMonthName }) => {
                     previousMonthName={previousMonthName}
                 />
             ))}
-            {shownMembers.length === 0 && (
-                <EmptyState
-                    icon="search"
-                    title="No match"
-                    message="Check the spelling or try fewer letters."
-                />
-            )}
+            {shownMembers.length === 0 && <NoMatchState />}
             {matches.length > shownCount && (
                 <Button
                     variant="text"

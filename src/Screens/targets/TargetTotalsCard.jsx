@@ -3,7 +3,7 @@ import Button from "../../Components/Button";
 import Card from "../../Components/Card";
 import StatRow from "../../Components/StatRow";
 import { formatNumber, formatRoundedMoney } from "../../Config/formatters";
-import { parseValueTarget } from "./targetForm";
+import { parseValueTarget } from "../../Domain/forms/targetForm";
 
 /** Sums the form's current values. Without `onCopyPrevious` there is nothing to copy. */
 const TargetTotalsCard = ({ control, onCopyPrevious }) => {

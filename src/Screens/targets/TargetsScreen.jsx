@@ -12,8 +12,13 @@ import useOverlay from "../../Components/useOverlay";
 import useUnsavedChangesGuard from "../../Components/useUnsavedChangesGuard";
 import { formatCount, formatMonth, formatMonthName } from "../../Config/formatters";
 import { addMonths, getToday, toMonth } from "../../Domain/dates";
+import {
+    findChangedTargets,
+    TARGETS_SCHEMA,
+    toFieldValues,
+    toFormValues,
+} from "../../Domain/forms/targetForm";
 import { useIsOnline } from "../../Stores/useSyncStatus";
-import { findChangedTargets, TARGETS_SCHEMA, toFieldValues, toFormValues } from "./targetForm";
 import TargetList from "./TargetList";
 import TargetTotalsCard from "./TargetTotalsCard";
 

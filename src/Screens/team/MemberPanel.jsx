@@ -1,18 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import DayTimeline from "../../Components/attendance/DayTimeline";
+import buildDayStats from "../../Components/buildDayStats";
 import Button from "../../Components/Button";
 import ButtonRow from "../../Components/ButtonRow";
 import Divider from "../../Components/Divider";
 import IconButton from "../../Components/IconButton";
+import renderOrderRows from "../../Components/orders/renderOrderRows";
 import QueryState from "../../Components/QueryState";
 import SectionTitle from "../../Components/SectionTitle";
 import StatRow from "../../Components/StatRow";
+import { getStatusChip } from "../../Components/team/memberStatus";
 import { formatKilometres, joinDetails } from "../../Config/formatters";
 import { spacing } from "../../Config/theme";
-import DayTimeline from "../attendance/DayTimeline";
-import { renderOrderRows } from "../attendance/DayRecords";
-import { buildDayStats, getStatusChip } from "./memberStatus";
 import RosterRow from "./RosterRow";
 
 const MemberDay = ({ day, now }) => (
@@ -33,7 +34,7 @@ const MemberDay = ({ day, now }) => (
 );
 
 /** Today's figures, orders and visits of the member who is selected on the map. */
-const MemberPanel = ({ member, dayQuery, now, hasCoordinates, onClose }) => {
+const MemberPanel = ({ member, dayQuery, now, showsCoordinates, onClose }) => {
     const navigation = useNavigation();
     const insets = useSafeAreaInsets();
     const openScreen = name => navigation.navigate(name, { userId: member.userId });
@@ -46,7 +47,7 @@ const MemberPanel = ({ member, dayQuery, now, hasCoordinates, onClose }) => {
             <RosterRow
                 member={member}
                 now={now}
-                hasCoordinates={hasCoordinates}
+                showsCoordinates={showsCoordinates}
                 subtitle={joinDetails(getStatusChip(member, now).label, member.customerName)}
                 trailing={null}
                 value={null}

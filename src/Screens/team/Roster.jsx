@@ -1,16 +1,16 @@
 import { FlashList } from "@shopify/flash-list";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import buildDayStats from "../../Components/buildDayStats";
 import Divider from "../../Components/Divider";
 import StatRow from "../../Components/StatRow";
 import { spacing } from "../../Config/theme";
 import { sumTeamFigures } from "../../Domain/team";
-import { buildDayStats } from "./memberStatus";
 import RosterRow from "./RosterRow";
 
 const getUserId = member => member.userId;
 
-const Roster = ({ members, now, hasCoordinates, onSelect }) => {
+const Roster = ({ members, now, showsCoordinates, onSelect }) => {
     const insets = useSafeAreaInsets();
 
     return (
@@ -29,7 +29,7 @@ const Roster = ({ members, now, hasCoordinates, onSelect }) => {
                     <RosterRow
                         member={item}
                         now={now}
-                        hasCoordinates={hasCoordinates}
+                        showsCoordinates={showsCoordinates}
                         onPress={() => onSelect(item.userId)}
                     />
                 </>

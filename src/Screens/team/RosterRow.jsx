@@ -4,9 +4,14 @@ import Avatar from "../../Components/Avatar";
 import Icon from "../../Components/Icon";
 import ListRow from "../../Components/ListRow";
 import StatusChip from "../../Components/StatusChip";
+import {
+    describeLastUpdate,
+    describeProgress,
+    getAvatarTone,
+    getStatusChip,
+} from "../../Components/team/memberStatus";
 import { formatCoordinates, formatRoundedMoney } from "../../Config/formatters";
 import { spacing } from "../../Config/theme";
-import { describeLastUpdate, describeProgress, getAvatarTone, getStatusChip } from "./memberStatus";
 
 const LOW_BATTERY_PERCENT = 20;
 
@@ -19,8 +24,8 @@ const Fact = ({ icon, text, label, color = "textSecondary" }) => (
     </View>
 );
 
-/** `rowProps` go to the `ListRow`. Without a map, `hasCoordinates` shows the position as text. */
-const RosterRow = ({ member, now, hasCoordinates = false, ...rowProps }) => {
+/** `rowProps` go to the `ListRow`. Without a map, `showsCoordinates` shows the position as text. */
+const RosterRow = ({ member, now, showsCoordinates = false, ...rowProps }) => {
     const lastUpdate = describeLastUpdate(member, now);
 
     return (
@@ -46,7 +51,7 @@ const RosterRow = ({ member, now, hasCoordinates = false, ...rowProps }) => {
                     {member.isBehind && (
                         <Fact icon="trending-down" text="Behind plan" color="warning" />
                     )}
-                    {hasCoordinates && member.position && (
+                    {showsCoordinates && member.position && (
                         <Fact icon="map-pin" text={formatCoordinates(member.position)} />
                     )}
                 </View>

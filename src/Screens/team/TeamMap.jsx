@@ -1,10 +1,11 @@
 import { StyleSheet } from "react-native";
+import { buildVisitMarkers } from "../../Components/attendance/visitMarkers";
+import { describeLastUpdate } from "../../Components/team/memberStatus";
 import { formatInitials, joinDetails } from "../../Config/formatters";
 import { colors } from "../../Config/theme";
+import { hasCoordinates } from "../../Domain/geo";
 import { usePlatform } from "../../Stores/PlatformContext";
 import { useRecords } from "../../Stores/useRecords";
-import { buildVisitMarkers } from "../attendance/visitMarkers";
-import { describeLastUpdate } from "./memberStatus";
 
 const getMarkerColor = ({ isStale, isLocationOff }) => {
     if (isStale) {
@@ -29,7 +30,7 @@ const buildPersonMarker = (member, now) => ({
 /** Everyone on duty, and the route and numbered visits in `day` of the member `selectedId`. */
 const TeamMap = ({ members, selectedId, day, now, bottomInset, onSelect }) => {
     const { MapView } = usePlatform();
-    const pinnedCustomer = useRecords("customers").find(({ lat }) => lat !== null);
+    const pinnedCustomer = useRecords("customers").find(hasCoordinates);
     const personMarkers = members
         .filter(({ position }) => position)
         .map(member => buildPersonMarker(member, now));

@@ -4,6 +4,8 @@ import { POLL_INTERVAL_MS, useLiveTeam } from "../../Api/team";
 import OfflineBanner from "../../Components/OfflineBanner";
 import QueryState from "../../Components/QueryState";
 import Screen from "../../Components/Screen";
+import EmptyTeam from "../../Components/team/EmptyTeam";
+import { describeDutyCount } from "../../Components/team/memberStatus";
 import { SECOND_MS } from "../../Config/constants";
 import { joinDetails } from "../../Config/formatters";
 import { colors, spacing } from "../../Config/theme";
@@ -11,13 +13,11 @@ import { toDate } from "../../Domain/dates";
 import useAndroidBack from "../../Routes/useAndroidBack";
 import { usePlatform } from "../../Stores/PlatformContext";
 import { useIsOnline } from "../../Stores/useSyncStatus";
-import EmptyTeam from "./EmptyTeam";
 import MapSheet, { SHEET_DETENTS } from "./MapSheet";
 import MemberPanel from "./MemberPanel";
-import { describeDutyCount } from "./memberStatus";
 import Roster from "./Roster";
 import TeamMap from "./TeamMap";
-import { useMemberDay } from "./useMemberDay";
+import useMemberDay from "./useMemberDay";
 
 const TeamView = ({ members, now }) => {
     const { MapView } = usePlatform();
@@ -40,11 +40,11 @@ const TeamView = ({ members, now }) => {
             member={selectedMember}
             dayQuery={dayQuery}
             now={now}
-            hasCoordinates={!MapView}
+            showsCoordinates={!MapView}
             onClose={clearSelection}
         />
     ) : (
-        <Roster members={members} now={now} hasCoordinates={!MapView} onSelect={selectMember} />
+        <Roster members={members} now={now} showsCoordinates={!MapView} onSelect={selectMember} />
     );
 
     if (!MapView) {

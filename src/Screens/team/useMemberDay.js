@@ -2,7 +2,7 @@ import { useEffect, useRef } from "react";
 import { useAttendance } from "../../Api/attendance";
 
 /** Returns the attendance query of `member`, refetched whenever their live figures change. */
-export const useMemberDay = (member, date) => {
+const useMemberDay = (member, date) => {
     const userId = member?.userId;
     const query = useAttendance({ userId, date }, { enabled: Boolean(member) });
     const { refetch } = query;
@@ -23,3 +23,5 @@ export const useMemberDay = (member, date) => {
 
     return query;
 };
+
+export default useMemberDay;

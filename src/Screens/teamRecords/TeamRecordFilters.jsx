@@ -2,12 +2,12 @@ import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Chip from "../../Components/Chip";
 import PickerSheet from "../../Components/PickerSheet";
+import useTeamOptions from "../../Components/team/useTeamOptions";
 import { formatDate } from "../../Config/formatters";
 import { spacing } from "../../Config/theme";
 import { usePlatform } from "../../Stores/PlatformContext";
 import { useToday } from "../../Stores/useNow";
 import { useProfile } from "../../Stores/useRecords";
-import useTeamOptions from "../records/useTeamOptions";
 
 const EVERYONE = { value: undefined, label: "Everyone" };
 

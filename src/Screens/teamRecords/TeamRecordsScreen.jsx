@@ -7,14 +7,19 @@ import EmptyState from "../../Components/EmptyState";
 import FilterChips from "../../Components/FilterChips";
 import HeaderChip from "../../Components/HeaderChip";
 import OfflineBanner from "../../Components/OfflineBanner";
+import OrderRow from "../../Components/orders/OrderRow";
+import PageFooter from "../../Components/PageFooter";
 import QueryState from "../../Components/QueryState";
+import RecordRow from "../../Components/records/RecordRow";
+import {
+    COACHING_CALL,
+    COMPETITOR_RECORD,
+    FEEDBACK,
+    PROMOTION,
+} from "../../Components/records/recordTypes";
 import Screen from "../../Components/Screen";
 import { formatDate, joinDetails } from "../../Config/formatters";
 import { spacing } from "../../Config/theme";
-import OrderRow from "../orders/OrderRow";
-import PageFooter from "../records/PageFooter";
-import RecordRow from "../records/RecordRow";
-import { COACHING_CALL, COMPETITOR_RECORD, FEEDBACK, PROMOTION } from "../records/recordTypes";
 import MissingReportsCard from "./MissingReportsCard";
 import TeamRecordFilters from "./TeamRecordFilters";
 import TeamReportRow from "./TeamReportRow";

@@ -3,8 +3,8 @@ import AppText from "../../Components/AppText";
 import Avatar from "../../Components/Avatar";
 import ListRow from "../../Components/ListRow";
 import StatusChip from "../../Components/StatusChip";
-import { formatDate, joinDetails } from "../../Config/formatters";
-import { NON_VISIT_REASON_LABELS, REPORT_KIND_LABELS } from "../../Config/labels";
+import { formatDate } from "../../Config/formatters";
+import { describeReport } from "../../Config/labels";
 
 const TeamReportRow = ({ report }) => {
     const navigation = useNavigation();
@@ -14,10 +14,7 @@ const TeamReportRow = ({ report }) => {
             leading={<Avatar name={report.userName} />}
             overline={formatDate(report.date)}
             title={report.userName}
-            subtitle={joinDetails(
-                REPORT_KIND_LABELS[report.kind],
-                NON_VISIT_REASON_LABELS[report.nonVisitReason],
-            )}
+            subtitle={describeReport(report)}
             trailing={report.isSuperseded && <StatusChip label="Replaced" tone="neutral" />}
             onPress={() => navigation.navigate("ReportDetail", { report })}
         >

@@ -3,6 +3,7 @@ import AppText from "../../Components/AppText";
 import Banner from "../../Components/Banner";
 import Button from "../../Components/Button";
 import Card from "../../Components/Card";
+import useStartDay from "../../Components/duty/useStartDay";
 import QueryState from "../../Components/QueryState";
 import Screen from "../../Components/Screen";
 import useErrorToast from "../../Components/useErrorToast";
@@ -10,8 +11,7 @@ import { closeScreen } from "../../Routes/closeScreen";
 import { DUTY_PERMISSIONS } from "../../Services/field/duty";
 import { useAccount } from "../../Stores/ServicesContext";
 import { useDeviceStatus } from "../../Stores/useDeviceStatus";
-import useStartDay from "../home/useStartDay";
-import { PERMISSIONS, requestMissingPermissions } from "./permissions";
+import { PERMISSIONS, requestMissingPermissions } from "./permissionRequests";
 import SettingRow from "./SettingRow";
 
 const PermissionsScreen = ({ navigation, route }) => {
@@ -32,7 +32,7 @@ const PermissionsScreen = ({ navigation, route }) => {
         await statusQuery.refetch();
     });
 
-    const finish = async () => {
+    const leavePermissions = async () => {
         if (!isStartingDay || (await startDay())) {
             closeScreen(navigation);
         }
@@ -49,10 +49,10 @@ const PermissionsScreen = ({ navigation, route }) => {
                     onPress={withErrorToast(permissions.openAppSettings)}
                 />
             )}
-            {!isStartingDay && <Button label="Not now" variant="text" onPress={finish} />}
+            {!isStartingDay && <Button label="Not now" variant="text" onPress={leavePermissions} />}
         </>
     ) : (
-        <Button label={isStartingDay ? "Start day" : "Continue"} onPress={finish} />
+        <Button label={isStartingDay ? "Start day" : "Continue"} onPress={leavePermissions} />
     );
 
     return (

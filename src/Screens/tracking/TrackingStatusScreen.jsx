@@ -38,7 +38,7 @@ const VISIBILITY_FACTS = [
     },
 ];
 
-const getVerdict = ({ session, isWorking }) => {
+const describeTracking = ({ session, isWorking }) => {
     if (!session) {
         return { icon: "moon", title: "You're off duty", message: "You are not being tracked." };
     }
@@ -65,7 +65,7 @@ const TrackingChecks = ({ status, navigation }) => {
 
     return (
         <>
-            <Banner {...getVerdict({ session, isWorking })} />
+            <Banner {...describeTracking({ session, isWorking })} />
             <Card variant="list">
                 <SettingRow
                     icon="map-pin"

@@ -6,7 +6,8 @@ import FilterChips from "../../Components/FilterChips";
 import SelectField from "../../Components/SelectField";
 import { formatMonth } from "../../Config/formatters";
 import { addDays, addMonths, toMonth } from "../../Domain/dates";
-import { hasDateRange, hasMonth } from "../../Domain/exports";
+import { hasDateRange, hasMonth } from "../../Domain/forms/exportForm";
+import { getPeriod } from "../../Domain/periods";
 
 const LISTED_MONTH_COUNT = 24;
 
@@ -16,16 +17,15 @@ const buildMonthOptions = today =>
         return { value: month, label: formatMonth(month) };
     });
 
-const getMonthStart = date => `${toMonth(date)}-01`;
-
 const buildPresets = today => {
     const yesterday = addDays(today, -1);
-    const previousMonthEnd = addDays(getMonthStart(today), -1);
+    const monthStart = getPeriod("MONTH", today).startDate;
+    const lastMonth = getPeriod("MONTH", addDays(monthStart, -1));
     return [
         { label: "Today", from: today, to: today },
         { label: "Yesterday", from: yesterday, to: yesterday },
-        { label: "This month", from: getMonthStart(today), to: today },
-        { label: "Last month", from: getMonthStart(previousMonthEnd), to: previousMonthEnd },
+        { label: "This month", from: monthStart, to: today },
+        { label: "Last month", from: lastMonth.startDate, to: lastMonth.endDate },
     ].map(preset => ({ ...preset, value: preset.label }));
 };
 

@@ -7,12 +7,13 @@ import OfflineBanner from "../../Components/OfflineBanner";
 import Screen from "../../Components/Screen";
 import useErrorToast from "../../Components/useErrorToast";
 import { toOptions } from "../../Config/labels";
+import { isAdmin } from "../../Config/roles";
 import { toMonth } from "../../Domain/dates";
-import { exportSchema, getExportPeriod } from "../../Domain/exports";
+import { EXPORT_SCHEMA, getExportPeriod } from "../../Domain/forms/exportForm";
 import { shareExport } from "../../Services/transfer/spreadsheetFiles";
 import { useAccount } from "../../Stores/ServicesContext";
-import { useProfile } from "../../Stores/useRecords";
 import { useToday } from "../../Stores/useNow";
+import { useProfile } from "../../Stores/useRecords";
 import { useIsOnline } from "../../Stores/useSyncStatus";
 import ExportPeriodCard from "./ExportPeriodCard";
 
@@ -45,7 +46,7 @@ const ExportScreen = ({ route }) => {
     const isOnline = useIsOnline();
     const withErrorToast = useErrorToast(ERROR_MESSAGES);
     const form = useForm({
-        resolver: zodResolver(exportSchema),
+        resolver: zodResolver(EXPORT_SCHEMA),
         defaultValues: {
             kind: route.params?.kind ?? "orders",
             format: "xlsx",
@@ -64,7 +65,7 @@ const ExportScreen = ({ route }) => {
     return (
         <Screen
             title="Export"
-            subtitle={user.role === "ADMIN" ? "The whole company" : "You and your team"}
+            subtitle={isAdmin(user) ? "The whole company" : "You and your team"}
             banner={<OfflineBanner message="You're offline. Connect to export." />}
             footer={
                 <Button

@@ -9,11 +9,11 @@ import SectionTitle from "../../Components/SectionTitle";
 import StatusChip from "../../Components/StatusChip";
 import UploadChip from "../../Components/UploadChip";
 import { formatDateTime } from "../../Config/formatters";
+import { describeOverlap } from "../../Domain/forms/leaveForm";
 import { dependsOnFailedEntry, findDependants } from "../../Domain/uploadDependencies";
 import { useAccount } from "../../Stores/ServicesContext";
 import { useRecords } from "../../Stores/useRecords";
 import { usePingEntries, useSyncedAt, useWriteEntries } from "../../Stores/useSyncStatus";
-import { describeOverlap } from "../leave/leaveSchema";
 import describeEntry from "./describeEntry";
 import FailedUploadCard from "./FailedUploadCard";
 

@@ -41,7 +41,7 @@ const AutomaticCheckIn = ({ customer, stopId, ...screenProps }) => {
         };
     }, [step, target, positionSource, visits]);
 
-    const retry = () => setState(LOCATING);
+    const retryCheckIn = () => setState(LOCATING);
 
     if (step === "NEEDS_REASON") {
         return (
@@ -52,7 +52,7 @@ const AutomaticCheckIn = ({ customer, stopId, ...screenProps }) => {
                 onSubmit={withErrorToast(offSiteReason =>
                     visits.checkIn({ ...target, position, offSiteReason }),
                 )}
-                onRetry={retry}
+                onRetry={retryCheckIn}
             />
         );
     }
@@ -62,7 +62,7 @@ const AutomaticCheckIn = ({ customer, stopId, ...screenProps }) => {
                 <ErrorState
                     title="Couldn't check in"
                     message={getErrorMessage(error)}
-                    onRetry={retry}
+                    onRetry={retryCheckIn}
                 />
             ) : (
                 <>

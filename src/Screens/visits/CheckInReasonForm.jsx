@@ -2,11 +2,11 @@ import { useState } from "react";
 import Banner from "../../Components/Banner";
 import Button from "../../Components/Button";
 import ButtonRow from "../../Components/ButtonRow";
+import CustomerPinMap from "../../Components/customers/CustomerPinMap";
 import ReasonSheet from "../../Components/ReasonSheet";
 import Screen from "../../Components/Screen";
 import { formatDistance } from "../../Config/formatters";
 import { findDistanceM } from "../../Domain/geo";
-import CustomerPinMap from "../customers/CustomerPinMap";
 
 const OFF_SITE_REASONS = [
     "The pin is wrong",

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import Button from "../../Components/Button";
+import useCustomerSubtitle from "../../Components/customers/useCustomerSubtitle";
+import useStartDay from "../../Components/duty/useStartDay";
 import EmptyState from "../../Components/EmptyState";
 import Screen from "../../Components/Screen";
 import { useActiveSession, useOpenVisit } from "../../Stores/useDuty";
-import useCustomerSubtitle from "../customers/useCustomerSubtitle";
-import useStartDay from "../home/useStartDay";
 import AutomaticCheckIn from "./AutomaticCheckIn";
 import CheckOutButton from "./CheckOutButton";
 

@@ -3,9 +3,13 @@ import Button from "../../Components/Button";
 import CacheState from "../../Components/CacheState";
 import Card from "../../Components/Card";
 import ChipRow from "../../Components/ChipRow";
+import useCustomerContact from "../../Components/customers/useCustomerContact";
+import useCustomerSubtitle from "../../Components/customers/useCustomerSubtitle";
+import VisitRow from "../../Components/customers/VisitRow";
 import HeaderChip from "../../Components/HeaderChip";
 import ListRow from "../../Components/ListRow";
 import OfflineBanner from "../../Components/OfflineBanner";
+import OrderRow from "../../Components/orders/OrderRow";
 import Screen from "../../Components/Screen";
 import TextBox from "../../Components/TextBox";
 import TileGrid from "../../Components/TileGrid";
@@ -27,12 +31,8 @@ import { useCart, useCartLines } from "../../Stores/useCart";
 import { useCustomerHistory } from "../../Stores/useCustomerHistory";
 import { useDraft } from "../../Stores/useDraft";
 import { useNow } from "../../Stores/useNow";
-import useCustomerContact from "../customers/useCustomerContact";
-import useCustomerSubtitle from "../customers/useCustomerSubtitle";
-import OrderRow from "../orders/OrderRow";
 import CheckOutButton from "./CheckOutButton";
 import UsualOrderCard from "./UsualOrderCard";
-import VisitRow from "./VisitRow";
 
 const RECENT_ORDER_COUNT = 2;
 

@@ -16,7 +16,7 @@ import { useRecordsById } from "../../Stores/useRecords";
 const MAX_LISTED_LINE_COUNT = 5;
 
 /** Prefers the order that the user chose to repeat, then the usual items, then the last order. */
-const chooseSuggestion = (earlierOrders, repeatedLines) => {
+const selectSuggestion = (earlierOrders, repeatedLines) => {
     if (repeatedLines) {
         return { title: "Order again", label: "Add these items", quantities: repeatedLines };
     }
@@ -44,7 +44,7 @@ const UsualOrderCard = ({ visit, repeatedLines }) => {
     const earlierOrders = useEarlierOrders(visit);
     const itemsById = useRecordsById("items");
     const { title, caption, label, quantities } = useMemo(
-        () => chooseSuggestion(earlierOrders, repeatedLines),
+        () => selectSuggestion(earlierOrders, repeatedLines),
         [earlierOrders, repeatedLines],
     );
     const lines = createLines(quantities, itemsById);

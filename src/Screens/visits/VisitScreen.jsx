@@ -1,10 +1,10 @@
 import { useState } from "react";
+import MissingCustomerScreen from "../../Components/customers/MissingCustomerScreen";
 import EmptyState from "../../Components/EmptyState";
 import Screen from "../../Components/Screen";
 import useOverlay from "../../Components/useOverlay";
 import { useOpenVisit } from "../../Stores/useDuty";
 import { useRecord } from "../../Stores/useRecords";
-import MissingCustomerScreen from "../customers/MissingCustomerScreen";
 import CheckInStep from "./CheckInStep";
 import OpenVisit from "./OpenVisit";
 

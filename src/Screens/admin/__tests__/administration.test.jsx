@@ -1,23 +1,13 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { buildCustomer, buildItem, buildUser } from "../../../../test/helpers/factories";
 import { renderApp } from "../../../../test/helpers/renderApp";
 import { replyWithError } from "../../../../test/helpers/stubApi";
+import { enterText, pressButton, pressControl } from "../../../../test/helpers/userActions";
 
 const HEAD = buildUser({ id: "head-1", name: "Ravi Menon", role: "HEAD", supervisorId: null });
 const OTHER_HEAD = { id: "head-2", name: "Hema Nair", employeeCode: "H2", role: "HEAD" };
 
 const renderAsAdmin = options => renderApp({ user: { role: "ADMIN" }, ...options });
-
-// The asynchronous `act` covers the form's validation, which resolves after the event.
-const pressControl = async (role, name) => {
-    const control = await screen.findByRole(role, { name });
-    await act(async () => {
-        fireEvent.press(control);
-    });
-};
-const pressButton = name => pressControl("button", name);
-const enterText = async (label, text) =>
-    fireEvent.changeText(await screen.findByLabelText(label), text);
 
 /** Waits for the save's confirmation and the sync after it, and returns the body sent to `route`. */
 const waitForSavedBody = async ({ account, stubApi }, route) => {

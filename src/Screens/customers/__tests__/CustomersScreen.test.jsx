@@ -1,6 +1,7 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { buildCustomer } from "../../../../test/helpers/factories";
 import { renderApp } from "../../../../test/helpers/renderApp";
+import { enterText, pressControl } from "../../../../test/helpers/userActions";
 
 const CUSTOMERS = [
     buildCustomer({ id: "tamil", name: "முருகன் ஸ்டோர்ஸ்" }),
@@ -12,22 +13,19 @@ const renderCustomers = customers => renderApp({ route: "Customers", sync: { cus
 test.each([
     ["முருக", "முருகன் ஸ்டோர்ஸ்"],
     ["किराना", "शर्मा किराना"],
-])(
-    "field case 17: searching for %s finds the customer in that script",
-    async (query, expectedName) => {
-        await renderCustomers(CUSTOMERS);
+])("searching for %s finds the customer in that script", async (query, expectedName) => {
+    await renderCustomers(CUSTOMERS);
 
-        fireEvent.changeText(await screen.findByLabelText("Search by name, code or phone"), query);
+    await enterText("Search by name, code or phone", query);
 
-        expect(await screen.findByText("1 customer")).toBeOnTheScreen();
-        expect(screen.getByText(expectedName)).toBeOnTheScreen();
-    },
-);
+    expect(await screen.findByText("1 customer")).toBeOnTheScreen();
+    expect(screen.getByText(expectedName)).toBeOnTheScreen();
+});
 
 test("the type filter keeps only that type", async () => {
     await renderCustomers(CUSTOMERS);
 
-    fireEvent.press(await screen.findByRole("radio", { name: "Dealer" }));
+    await pressControl("radio", "Dealer");
 
     expect(await screen.findByText("1 customer")).toBeOnTheScreen();
     expect(screen.getByText("शर्मा किराना")).toBeOnTheScreen();

@@ -3,6 +3,7 @@ import { buildItem } from "../../../../test/helpers/factories";
 import { renderApp } from "../../../../test/helpers/renderApp";
 import { startVisit } from "../../../../test/helpers/signInToStub";
 import { replyWithError } from "../../../../test/helpers/stubApi";
+import { pressButton } from "../../../../test/helpers/userActions";
 import { getToday, toMonth } from "../../../Domain/dates";
 
 test("a failed first sync shows Retry instead of zeros", async () => {
@@ -40,7 +41,7 @@ test("End day only ends duty when the date already has a report", async () => {
     const report = { id: "report-1", date: getToday(), kind: "EOD", isSuperseded: false };
     await renderApp({ sync: { reports: [report] }, prepare: account => account.duty.startDay() });
 
-    fireEvent.press(await screen.findByRole("button", { name: "End day" }));
+    await pressButton("End day");
     await screen.findByText("End your day?");
     fireEvent.press(screen.getAllByRole("button", { name: "End day" }).at(-1));
 

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { renderApp } from "../../../../test/helpers/renderApp";
 import { replyWithError } from "../../../../test/helpers/stubApi";
+import { pressButton, selectDate } from "../../../../test/helpers/userActions";
 
 const PENDING_REQUEST = {
     id: "leave-1",
@@ -22,10 +23,6 @@ const APPROVED_REQUEST = {
     decidedAt: "2027-01-11T05:00:00Z",
 };
 
-const pressButton = async name => {
-    fireEvent.press(await screen.findByRole("button", { name }));
-};
-
 const cancelRequest = async () => {
     await pressButton(/^Cancel request/);
     await pressButton("Yes, cancel it");
@@ -35,9 +32,9 @@ test("the form names the first date that overlaps", async () => {
     await renderApp({ route: "LeaveForm", sync: { leaveRequests: [PENDING_REQUEST] } });
 
     await pressButton(/^First day/);
-    fireEvent(screen.getByTestId("date-picker"), "select", "2099-03-03");
+    await selectDate("2099-03-03");
 
-    expect(await screen.findByText(/You already have leave on Tue 3 Mar 2099/)).toBeTruthy();
+    expect(await screen.findByText(/You already have leave on Tue 3 Mar 2099/)).toBeOnTheScreen();
 });
 
 test("a cancellation is queued while the server is unreachable", async () => {
@@ -47,7 +44,7 @@ test("a cancellation is queued while the server is unreachable", async () => {
 
     expect(
         await screen.findByText("Your cancellation uploads when you have a signal"),
-    ).toBeTruthy();
+    ).toBeOnTheScreen();
     expect(screen.queryByRole("button", { name: /^Cancel request/ })).toBeNull();
 });
 
@@ -63,7 +60,7 @@ test("a refused cancellation leaves the approval visible", async () => {
     await screen.findByText("Your cancellation wasn't accepted.");
     await act(() => account.sync.synchronize());
 
-    expect(screen.getByText("Approved")).toBeTruthy();
+    expect(screen.getByText("Approved")).toBeOnTheScreen();
 });
 
 test("a decision raises one notification at the next sync", async () => {
@@ -98,6 +95,6 @@ test("approving a request that was just cancelled says so and drops it", async (
 
     expect(
         await screen.findByText("This leave request has already been decided or cancelled."),
-    ).toBeTruthy();
-    expect(await screen.findByText("Nothing to approve")).toBeTruthy();
+    ).toBeOnTheScreen();
+    expect(await screen.findByText("Nothing to approve")).toBeOnTheScreen();
 });

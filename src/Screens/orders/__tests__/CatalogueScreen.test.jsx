@@ -2,6 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { buildItem, buildOrder } from "../../../../test/helpers/factories";
 import { renderApp } from "../../../../test/helpers/renderApp";
 import { startVisit } from "../../../../test/helpers/signInToStub";
+import { pressButton } from "../../../../test/helpers/userActions";
 import ListRow from "../../../Components/ListRow";
 import Screen from "../../../Components/Screen";
 
@@ -20,7 +21,7 @@ const ITEMS = [
 
 test("a stepper tap renders its own row and the cart bar only", async () => {
     await renderApp({ route: "Catalogue", sync: { items: ITEMS }, prepare: startVisit });
-    fireEvent.press(await screen.findByRole("button", { name: "Add Masala Tea" }));
+    await pressButton("Add Masala Tea");
     await screen.findByText("1 item");
     [ListRow, Screen].forEach(component => component.mockClear());
 

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { buildCustomer } from "../../../../test/helpers/factories";
 import { renderApp } from "../../../../test/helpers/renderApp";
+import { pressButton } from "../../../../test/helpers/userActions";
 import { getToday, getWeekday } from "../../../Domain/dates";
 
 // 0.01 degrees of latitude are 1.11 km.
@@ -23,8 +24,6 @@ const renderEditor = async customerIds => {
     await screen.findByRole("button", { name: "Add customers" });
 };
 
-const pressButton = name => fireEvent.press(screen.getByRole("button", { name }));
-
 const getStopNames = () =>
     screen
         .getAllByRole("button", { name: /^Remove / })
@@ -33,9 +32,9 @@ const getStopNames = () =>
 test("Shorten route shows the saving and reorders on confirmation", async () => {
     await renderEditor(["south", "north", "middle"]);
 
-    pressButton("Shorten route");
-    expect(screen.getByText("1.1 km")).toBeTruthy();
-    pressButton("Use this order");
+    await pressButton("Shorten route");
+    expect(screen.getByText("1.1 km")).toBeOnTheScreen();
+    await pressButton("Use this order");
 
     expect(getStopNames()).toEqual(["South", "Middle", "North"]);
 });
@@ -43,8 +42,8 @@ test("Shorten route shows the saving and reorders on confirmation", async () => 
 test("declining the shorter route keeps the order", async () => {
     await renderEditor(["south", "north", "middle"]);
 
-    pressButton("Shorten route");
-    pressButton("Keep as is");
+    await pressButton("Shorten route");
+    await pressButton("Keep as is");
 
     expect(getStopNames()).toEqual(["South", "North", "Middle"]);
 });
@@ -52,14 +51,14 @@ test("declining the shorter route keeps the order", async () => {
 test("Shorten route says when the route is already the shortest", async () => {
     await renderEditor(["south", "middle", "north"]);
 
-    pressButton("Shorten route");
+    await pressButton("Shorten route");
 
-    expect(screen.getByText("This route is already the shortest")).toBeTruthy();
+    expect(screen.getByText("This route is already the shortest")).toBeOnTheScreen();
 });
 
 test("a stop whose customer is inactive is left out with a notice", async () => {
     await renderEditor(["south", "closed"]);
 
     expect(getStopNames()).toEqual(["South"]);
-    expect(screen.getByText(/^Saving removes 1 stop /)).toBeTruthy();
+    expect(screen.getByText(/^Saving removes 1 stop /)).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { renderApp } from "../../../../test/helpers/renderApp";
+import { pressButton } from "../../../../test/helpers/userActions";
 import { getToday } from "../../../Domain/dates";
 
 const PRICE_LIST = {
@@ -15,7 +16,7 @@ test("sharing a PDF that was never downloaded asks for a connection", async () =
         sync: { priceLists: [PRICE_LIST] },
     });
 
-    fireEvent.press(await screen.findByRole("button", { name: "Share PDF" }));
+    await pressButton("Share PDF");
 
     expect(await screen.findByText(/^Connect once to download this PDF/)).toBeOnTheScreen();
     expect(platform.shareSheet.shares).toEqual([]);

@@ -1,13 +1,14 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { buildVisit } from "../../../../test/helpers/factories";
 import { renderApp } from "../../../../test/helpers/renderApp";
+import { pressButton, selectDate } from "../../../../test/helpers/userActions";
 import { addDays, getToday } from "../../../Domain/dates";
 
 const getReason = name => screen.getByRole("radio", { name });
 
-const selectDate = date => {
-    fireEvent.press(screen.getByRole("button", { name: /^Date/ }));
-    fireEvent(screen.getByTestId("date-picker"), "select", date);
+const changeDate = async date => {
+    await pressButton(/^Date/);
+    await selectDate(date);
 };
 
 const renderWithLeaveToday = async () => {
@@ -19,7 +20,7 @@ const renderWithLeaveToday = async () => {
 test("the Leave reason is pre-filled only on a date with approved leave", async () => {
     await renderWithLeaveToday();
 
-    selectDate(addDays(getToday(), -1));
+    await changeDate(addDays(getToday(), -1));
 
     await waitFor(() => expect(getReason("Leave")).not.toBeChecked());
 });
@@ -28,7 +29,7 @@ test("a chosen reason survives a change of date", async () => {
     await renderWithLeaveToday();
     fireEvent.press(getReason("Training"));
 
-    selectDate(addDays(getToday(), -1));
+    await changeDate(addDays(getToday(), -1));
 
     await waitFor(() => expect(screen.queryByText(/approved leave/)).toBeNull());
     expect(getReason("Training")).toBeChecked();
@@ -37,5 +38,5 @@ test("a chosen reason survives a change of date", async () => {
 test("a date with visits is refused on the phone", async () => {
     await renderApp({ route: "NonVisitReport", sync: { visits: [buildVisit()] } });
 
-    expect(await screen.findByText(/You made visits on that date/)).toBeTruthy();
+    expect(await screen.findByText(/You made visits on that date/)).toBeOnTheScreen();
 });

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { buildItem } from "../../../../test/helpers/factories";
 import { renderApp } from "../../../../test/helpers/renderApp";
 import { startVisit } from "../../../../test/helpers/signInToStub";
 import { replyWithError } from "../../../../test/helpers/stubApi";
+import { pressButton } from "../../../../test/helpers/userActions";
 
 const queueOrder = async account => {
     await startVisit(account);
@@ -36,7 +37,7 @@ test("a refused entry shows its cause in the user's words", async () => {
 test("the confirmation to discard names the entry's dependants", async () => {
     await renderRefusedCheckIn();
 
-    fireEvent.press(await screen.findByRole("button", { name: "Discard" }));
+    await pressButton("Discard");
 
     expect(await screen.findByText(/deleted too:\s+• Order · ₹300/)).toBeOnTheScreen();
 });

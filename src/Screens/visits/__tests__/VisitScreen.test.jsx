@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { buildOrder, buildPosition } from "../../../../test/helpers/factories";
 import { renderApp } from "../../../../test/helpers/renderApp";
 import { startVisit } from "../../../../test/helpers/signInToStub";
+import { pressButton } from "../../../../test/helpers/userActions";
 
 const VISIT_ROUTE = { route: "Visit", params: { customerId: "customer-1" } };
 
@@ -29,7 +30,7 @@ test("a check-in without a position takes a reason and has no coordinates", asyn
         },
     });
 
-    fireEvent.press(await screen.findByRole("button", { name: "Give a reason" }));
+    await pressButton("Give a reason");
     fireEvent.press(screen.getByRole("radio", { name: "No GPS indoors" }));
     fireEvent.press(screen.getByRole("button", { name: "Check in" }));
 
