@@ -48,6 +48,23 @@ test("a disabled user is signed out at the next sync, and uploads once enabled a
     expect(phone.account.records.getCached("orders").map(({ id }) => id)).toEqual(orderIds);
 });
 
+test("a sign-out that ends before it is stored leaves a working login", async () => {
+    const { keyValueStorage } = phone.platform;
+    const { removeMany } = keyValueStorage;
+    jest.spyOn(keyValueStorage, "removeMany").mockImplementation(keys =>
+        keys.includes("app/signedInProfile")
+            ? Promise.reject(new Error("process ended"))
+            : removeMany(keys),
+    );
+    await expect(phone.services.signOut()).rejects.toThrow("process ended");
+
+    await phone.restartApp();
+    await phone.account.sync.synchronize();
+
+    expect(phone.proxy.requests.map(({ route }) => route)).not.toContain("POST /auth/logout");
+    expect(phone.account.sync.store.getState().error).toBeNull();
+});
+
 describe("nobody is signed out by", () => {
     /** After a restart the app has no access token, so its first sync needs a refresh. */
     const expectRecoveryFrom = async errorFields => {

@@ -39,9 +39,19 @@ export const createAuthentication = platform => {
     const store = createStore(() => ({ status: "RESTORING", account: null, signOutNotice: null }));
     const runSerially = createSerialExecutor();
 
+    /** Offline, the refresh token is only deleted from the phone, and expires on the server. */
+    const revokeRefreshToken = async userId => {
+        const refreshToken = await secureStorage.getSecret(getRefreshTokenName(userId));
+        httpClient.post("/auth/logout", { refreshToken }).catch(() => {});
+    };
+
     const removeAccount = async (account, revocationCode) => {
         const userId = account.records.getProfile().user.id;
         await appStorage.removeMany([PROFILE_KEY]);
+        if (!revocationCode) {
+            // Any earlier, the end of the process would leave a signed-in user with a dead token.
+            await revokeRefreshToken(userId).catch(() => {});
+        }
         const unsentCount = await countStoredUploads(keyValueStorage, userId);
         const signOutNotice = revocationCode ? { code: revocationCode, unsentCount } : null;
         store.setState({ status: "SIGNED_OUT", account: null, signOutNotice });
@@ -129,12 +139,6 @@ export const createAuthentication = platform => {
             await startAccount(profile, accessToken);
         });
 
-    /** Offline, the refresh token is only deleted from the phone, and expires on the server. */
-    const revokeRefreshToken = async userId => {
-        const refreshToken = await secureStorage.getSecret(getRefreshTokenName(userId));
-        httpClient.post("/auth/logout", { refreshToken }).catch(() => {});
-    };
-
     /** Ends duty, gives the uploads a few seconds, and keeps what is unsent for the next sign-in. */
     const signOut = () =>
         runSerially(async () => {
@@ -144,7 +148,6 @@ export const createAuthentication = platform => {
             }
             await account.duty.endDay();
             await waitAtMost(account.scheduler.sendUploads(), FINAL_UPLOAD_TIMEOUT_MS);
-            await revokeRefreshToken(account.records.getProfile().user.id).catch(() => {});
             await removeAccount(account);
         });
 
