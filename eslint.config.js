@@ -6,10 +6,15 @@ const UI_LAYERS = ["**/Screens/**", "**/Routes/**", "**/Components/**"];
 const IO_LAYERS = ["**/Api/**", "**/Services/**", "**/Stores/**", "axios"];
 const REACT_PACKAGES = ["react", "react-native", "react-native-*", "@react-navigation/*"];
 
-const restrictImports = (files, patterns) => ({
+const OTHER_SCREEN_AREA = {
+    regex: "^\\.\\./[a-z]",
+    message: "Move the shared part to Components.",
+};
+
+const restrictImports = (files, group, ...otherPatterns) => ({
     files,
     ignores: ["**/__tests__/**"],
-    rules: { "no-restricted-imports": ["error", { patterns }] },
+    rules: { "no-restricted-imports": ["error", { patterns: [{ group }, ...otherPatterns] }] },
 });
 
 module.exports = [
@@ -32,7 +37,8 @@ module.exports = [
         languageOptions: { globals: globals.jest },
     },
     restrictImports(["index.js", "src/Platform/**"], ["**/dev/**", "**/test/**"]),
-    restrictImports(["src/App.jsx", "src/{Routes,Screens}/**"], OUTSIDE_APP),
+    restrictImports(["src/App.jsx", "src/Routes/**"], OUTSIDE_APP),
+    restrictImports(["src/Screens/**"], OUTSIDE_APP, OTHER_SCREEN_AREA),
     restrictImports(
         ["src/{Api,Components,Stores}/**"],
         [...OUTSIDE_APP, "**/Screens/**", "**/Routes/**"],
