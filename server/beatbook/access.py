@@ -56,7 +56,12 @@ def select_visible_users(caller: Caller) -> Select[User]:
 
 def build_team_scope(caller: Caller) -> ColumnElement[bool]:
     """Returns the condition on `User` for the caller's team: visible, active, not the caller."""
-    return build_user_scope(caller, User.id) & User.active & (User.id != caller.id)
+    return build_subordinate_scope(caller) & User.active
+
+
+def build_subordinate_scope(caller: Caller) -> ColumnElement[bool]:
+    """Like `build_team_scope`, but includes disabled users, whose past work still counts."""
+    return build_user_scope(caller, User.id) & (User.id != caller.id)
 
 
 def select_territory_ids(assignment_filter: ColumnElement[bool]) -> Select[UUID]:

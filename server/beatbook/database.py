@@ -6,7 +6,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from decimal import Decimal
 from functools import cache
-from typing import Annotated, Any, ClassVar
+from typing import Annotated, Any, ClassVar, TypeAlias
 from uuid import UUID
 
 from fastapi import Depends
@@ -17,6 +17,8 @@ from sqlalchemy import (
     Enum,
     MetaData,
     Numeric,
+    Row,
+    Select,
     Text,
     Uuid,
     create_engine,
@@ -34,6 +36,10 @@ POOL_OVERFLOW = 2
 AUTOCOMMIT_POOL_SIZE = 7
 # JIT compilation costs more than any of the short statements that this server runs.
 CONNECTION_ARGUMENTS = {"options": "-c timezone=UTC -c jit=off", "connect_timeout": 5}
+
+
+AnyRow: TypeAlias = Row[*tuple[Any, ...]]
+AnySelect: TypeAlias = Select[*tuple[Any, ...]]
 
 
 class Base(DeclarativeBase):

@@ -15,8 +15,8 @@ from beatbook.company_time import get_current_time
 from beatbook.competitors.models import CompetitorRecord
 from beatbook.feedback.models import Feedback
 from beatbook.leave.models import LeaveRequest
+from beatbook.leave.queries import build_leave_filter
 from beatbook.orders.models import Order
-from beatbook.performance.activity import build_leave_filter
 from beatbook.promotions.models import Promotion
 from beatbook.reports.models import DayReport
 from beatbook.tracking.distance import TrackPoint, is_future_dated, select_route_points

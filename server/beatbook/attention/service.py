@@ -4,7 +4,7 @@ from sqlalchemy import DateTime, Subquery, case, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Bundle, Session, aliased
 
-from beatbook.access import build_territory_scope
+from beatbook.access import build_subordinate_scope, build_territory_scope
 from beatbook.attention.models import AttentionReview
 from beatbook.attention.schemas import (
     AttentionItem,
@@ -19,7 +19,6 @@ from beatbook.company_time import ONE_DAY, get_today
 from beatbook.customers.models import Customer
 from beatbook.errors import NotFoundError
 from beatbook.pagination import Page, get_page
-from beatbook.team.scope import build_subordinate_scope
 from beatbook.users.models import User
 
 # Bounds the work of every request, however long the history is.

@@ -25,11 +25,11 @@ from sqlalchemy.types import TypeEngine
 from beatbook.attention.schemas import DerivedKind, RecordType
 from beatbook.company_time import ONE_DAY, combine_company_time
 from beatbook.customers.models import Customer
+from beatbook.database import AnySelect
 from beatbook.flags import Flag
 from beatbook.orders.models import IS_ORDER_PLACED, Order
 from beatbook.performance.activity import build_period_filter
 from beatbook.settings import get_settings
-from beatbook.team.live import AnySelect
 from beatbook.team.missing_reports import select_missing_reports
 from beatbook.tracking.models import DutySession, LocationPing
 from beatbook.users.models import User

@@ -8,6 +8,8 @@ from beatbook.database import acquire_lock
 from beatbook.errors import RuleViolationError
 from beatbook.master_data import apply_changes, get_record, get_referenced_record, is_in_subtree
 
+TERRITORIES_LOCK = "territories"
+
 
 def create_territory(session: Session, request: TerritoryCreate) -> Territory:
     if request.parent_id:
@@ -20,7 +22,7 @@ def create_territory(session: Session, request: TerritoryCreate) -> Territory:
 
 def update_territory(session: Session, territory_id: UUID, request: TerritoryUpdate) -> Territory:
     # Without the lock, two concurrent moves could each pass the check and form a cycle.
-    acquire_lock(session, "territories")
+    acquire_lock(session, TERRITORIES_LOCK)
     territory = get_record(session, Territory, territory_id)
     if request.parent_id:
         get_referenced_record(session, Territory, request.parent_id, "parentId")

@@ -1,9 +1,8 @@
 """The statements behind the exports. A column's label is its header in the file."""
 
 import datetime as dt
-from typing import Any
 
-from sqlalchemy import Integer, Select, case, func, or_, select
+from sqlalchemy import Integer, case, func, or_, select
 from sqlalchemy.orm import aliased
 
 from beatbook.access import build_user_scope
@@ -11,17 +10,16 @@ from beatbook.auth.dependencies import Caller
 from beatbook.catalogue.models import Category, Item
 from beatbook.company_time import ONE_DAY, combine_company_time
 from beatbook.customers.models import Customer, Territory
+from beatbook.database import AnySelect
 from beatbook.orders.models import IS_ORDER_PLACED, Order, OrderLine, OrderStatus
 from beatbook.users.models import User
 from beatbook.visits.models import Visit
-
-RowSelect = Select[*tuple[Any, ...]]
 
 EMPLOYEE_COLUMNS = (User.employee_code, User.name.label("employee_name"))
 CUSTOMER_COLUMNS = (Customer.code.label("customer_code"), Customer.name.label("customer_name"))
 
 
-def select_customer_rows() -> RowSelect:
+def select_customer_rows() -> AnySelect:
     return (
         select(
             Customer.code,
@@ -38,7 +36,7 @@ def select_customer_rows() -> RowSelect:
     )
 
 
-def select_item_rows() -> RowSelect:
+def select_item_rows() -> AnySelect:
     parent = aliased(Category)
     return (
         select(
@@ -55,7 +53,7 @@ def select_item_rows() -> RowSelect:
     )
 
 
-def select_order_rows(caller: Caller, start_date: dt.date, end_date: dt.date) -> RowSelect:
+def select_order_rows(caller: Caller, start_date: dt.date, end_date: dt.date) -> AnySelect:
     """Selects the lines of the orders that arrived, or whose cancellation arrived, in the range.
 
     The status is the one at the end of `end_date`, so a later cancellation does not change the
@@ -97,7 +95,7 @@ def select_order_rows(caller: Caller, start_date: dt.date, end_date: dt.date) ->
     )
 
 
-def select_visit_rows(caller: Caller, start_date: dt.date, end_date: dt.date) -> RowSelect:
+def select_visit_rows(caller: Caller, start_date: dt.date, end_date: dt.date) -> AnySelect:
     order_value = select(func.sum(Order.total)).where(Order.visit_id == Visit.id, IS_ORDER_PLACED)
     duration_seconds = func.extract("epoch", Visit.check_out_at - Visit.check_in_at)
     return (

@@ -25,7 +25,8 @@ from beatbook.company_time import (
 from beatbook.exports.writers import Table
 from beatbook.flags import Flag
 from beatbook.leave.models import LeaveRequest, LeaveType
-from beatbook.performance.activity import build_leave_filter, build_period_filter
+from beatbook.leave.queries import build_leave_filter
+from beatbook.performance.activity import build_period_filter
 from beatbook.reports.models import DayReport, NonVisitReason, ReportKind
 from beatbook.team.missing_reports import select_missing_reports
 from beatbook.tracking.models import DutySession

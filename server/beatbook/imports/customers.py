@@ -6,6 +6,7 @@ from sqlalchemy.orm import Session
 
 from beatbook.customers.models import Customer, CustomerType, Territory
 from beatbook.customers.schemas import Phone
+from beatbook.customers.territories import TERRITORIES_LOCK
 from beatbook.exports.queries import select_customer_rows
 from beatbook.imports.columns import Column, create_number_parser, parse_choice
 from beatbook.imports.groups import GroupIndex
@@ -39,7 +40,7 @@ def _is_pin_kept(record: Values, values: Values) -> bool:
 class CustomerImporter(Importer):
     model = Customer
     group_model = Territory
-    lock_key = "territories"
+    lock_key = TERRITORIES_LOCK
     columns: ClassVar[dict[str, Column]] = {
         "code": Column(Code),
         "name": Column(Name),

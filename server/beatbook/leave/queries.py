@@ -1,4 +1,7 @@
-from sqlalchemy import Select, func, select
+import datetime as dt
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, func, select
 from sqlalchemy.orm import Session
 
 from beatbook.access import build_user_scope, get_visible_user
@@ -10,6 +13,18 @@ from beatbook.pagination import Page, get_page
 
 _SORT_KEY = (LeaveRequest.start_date, LeaveRequest.id)
 _DECIDED_STATUSES = (LeaveStatus.APPROVED, LeaveStatus.REJECTED)
+
+
+def build_leave_filter(
+    user_id: SQLColumnExpression[UUID] | UUID, date: SQLColumnExpression[dt.date] | dt.date
+) -> ColumnElement[bool]:
+    """Matches the approved `LeaveRequest` of `user_id` that covers `date`."""
+    return and_(
+        LeaveRequest.user_id == user_id,
+        LeaveRequest.status == LeaveStatus.APPROVED,
+        LeaveRequest.start_date <= date,
+        LeaveRequest.end_date >= date,
+    )
 
 
 def _select_visible_leave(caller: Caller) -> Select[LeaveRequest]:

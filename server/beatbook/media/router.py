@@ -11,7 +11,6 @@ from beatbook.media.content import JPEG_CONTENT_TYPE, PDF_CONTENT_TYPE
 from beatbook.media.schemas import MediaRead
 from beatbook.media.storage import get_media_path
 
-# no-store keeps a file out of HTTP caches, which would outlive the reader's access.
 DOWNLOAD_HEADERS = {"x-content-type-options": "nosniff"}
 
 router = APIRouter(tags=["media"])

@@ -1,13 +1,13 @@
 """Visit, order and plan counts per user over a date range, as reusable SQL."""
 
 import datetime as dt
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, exists, func, select, true
+from sqlalchemy import ColumnElement, Select, exists, func, select, true
 
 from beatbook.company_time import get_today
-from beatbook.leave.models import LeaveRequest, LeaveStatus
+from beatbook.database import AnySelect
+from beatbook.leave.queries import build_leave_filter
 from beatbook.orders.models import IS_ORDER_PLACED, Order
 from beatbook.plans.queries import select_planned_stops
 from beatbook.users.models import OwnedRecord, User
@@ -19,18 +19,6 @@ def build_period_filter(
 ) -> ColumnElement[bool]:
     """Matches the rows of `model` that the enclosing `User` captured between both dates."""
     return (model.user_id == User.id) & model.date.between(start_date, end_date)
-
-
-def build_leave_filter(
-    user_id: SQLColumnExpression[UUID] | UUID, date: SQLColumnExpression[dt.date] | dt.date
-) -> ColumnElement[bool]:
-    """Matches the approved `LeaveRequest` of `user_id` that covers `date`."""
-    return and_(
-        LeaveRequest.user_id == user_id,
-        LeaveRequest.status == LeaveStatus.APPROVED,
-        LeaveRequest.start_date <= date,
-        LeaveRequest.end_date >= date,
-    )
 
 
 def _select_stop_counts(
@@ -63,7 +51,7 @@ def _select_stop_counts(
 
 def select_activity(
     user_filter: ColumnElement[bool], start_date: dt.date, end_date: dt.date
-) -> Select[*tuple[Any, ...]]:
+) -> AnySelect:
     """Selects one row for each `User` that matches `user_filter`. Both dates are inclusive.
 
     Cancelled orders are not counted, nor are unvisited stops on a date of approved leave.

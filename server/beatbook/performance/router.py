@@ -2,12 +2,11 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from beatbook.access import SupervisorCaller, get_visible_user
+from beatbook.access import SupervisorCaller, build_subordinate_scope, get_visible_user
 from beatbook.auth.dependencies import CurrentCaller
 from beatbook.database import DatabaseSession
 from beatbook.performance.schemas import PerformanceQuery, PerformanceRead, PeriodQuery
 from beatbook.performance.service import load_performance
-from beatbook.team.scope import build_subordinate_scope
 from beatbook.users.models import User
 
 router = APIRouter(tags=["performance"])

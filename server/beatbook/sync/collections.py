@@ -19,6 +19,7 @@ from beatbook.coaching.service import build_involvement_filter
 from beatbook.company_time import ONE_DAY, format_month, get_previous_month
 from beatbook.competitors.models import CompetitorRecord
 from beatbook.customers.models import Customer, Territory
+from beatbook.database import AnySelect
 from beatbook.feedback.models import Feedback
 from beatbook.leave.models import LeaveRequest
 from beatbook.media.models import PhotoRecord
@@ -72,7 +73,7 @@ def _select_newest(
     return select(model).where(build_membership(model.id, ids)).order_by(*newest_first)
 
 
-def _select_coaching_calls(caller: Caller) -> Select[*tuple[Any, ...]]:
+def _select_coaching_calls(caller: Caller) -> AnySelect:
     # Selected only for the checksum, so that renaming a participant changes it.
     participant_names = (
         select(User.name)
@@ -85,9 +86,7 @@ def _select_coaching_calls(caller: Caller) -> Select[*tuple[Any, ...]]:
     )
 
 
-def build_collection_statements(
-    caller: Caller, today: dt.date
-) -> dict[str, Select[*tuple[Any, ...]]]:
+def build_collection_statements(caller: Caller, today: dt.date) -> dict[str, AnySelect]:
     """Returns a statement per `SyncResponse` field. Its first column is the entity to send."""
     return {
         "territories": select(Territory)

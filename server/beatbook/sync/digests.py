@@ -2,10 +2,11 @@
 
 import base64
 import hashlib
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, Subquery, Text, cast, func, select
+from sqlalchemy import ColumnElement, Subquery, Text, cast, func, select
+
+from beatbook.database import AnySelect
 
 DIGEST_SIZE_BYTES = 6
 
@@ -17,7 +18,7 @@ def hash_row(rows: Subquery) -> ColumnElement[int]:
     return func.hashtextextended(cast(record_hash, Text), 0)
 
 
-def select_checksum(statement: Select[*tuple[Any, ...]]) -> ColumnElement[int]:
+def select_checksum(statement: AnySelect) -> ColumnElement[int]:
     """Returns a checksum of all rows and columns of `statement`, which must have no LIMIT."""
     rows = statement.order_by(None).subquery()
     return select(func.sum(hash_row(rows))).select_from(rows).scalar_subquery()

@@ -1,6 +1,6 @@
 import datetime as dt
 from functools import lru_cache
-from typing import Any, NamedTuple, cast
+from typing import NamedTuple, cast
 from uuid import UUID
 
 from sqlalchemy import Select, Uuid, bindparam, select
@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 from beatbook.auth.dependencies import Caller
 from beatbook.auth.service import build_profile
 from beatbook.company_time import format_month, get_previous_month
+from beatbook.database import AnySelect
 from beatbook.summary.service import compute_month_totals
 from beatbook.sync.collections import build_collection_statements
 from beatbook.sync.days import list_sync_dates, load_days, select_day_checksums
@@ -20,8 +21,8 @@ from beatbook.users.schemas import USER_READ_OPTIONS
 
 
 class SyncStatements(NamedTuple):
-    collections: dict[str, Select[*tuple[Any, ...]]]
-    collection_checksums: Select[*tuple[Any, ...]]
+    collections: dict[str, AnySelect]
+    collection_checksums: AnySelect
     day_checksums: Select[dt.date, int]
     bucket_checksums: Select[int, int]
 

@@ -10,14 +10,8 @@ from sqlalchemy import Connection
 from beatbook.access import check_supervisor
 from beatbook.auth.dependencies import Caller, authenticate_token
 from beatbook.company_time import get_today
-from beatbook.database import get_autocommit_engine
-from beatbook.team.live import (
-    AnyRow,
-    AnySelect,
-    build_live_view,
-    select_day_figures,
-    select_positions,
-)
+from beatbook.database import AnyRow, AnySelect, get_autocommit_engine
+from beatbook.team.live import build_live_view, select_day_figures, select_positions
 
 FIGURES_REFRESH_INTERVAL_S = 10.0
 MAX_CACHED_VIEWER_COUNT = 512

@@ -2,19 +2,16 @@
 
 import datetime as dt
 from collections.abc import Sequence
-from typing import Any, TypeAlias
 
-from sqlalchemy import Row, Select, exists, func, select, true
+from sqlalchemy import exists, func, select, true
 from sqlalchemy.orm import Session
 
 from beatbook.access import build_team_scope
 from beatbook.auth.dependencies import Caller
 from beatbook.company_time import get_current_time, get_today
-from beatbook.performance.activity import (
-    build_leave_filter,
-    build_period_filter,
-    select_activity,
-)
+from beatbook.database import AnyRow, AnySelect
+from beatbook.leave.queries import build_leave_filter
+from beatbook.performance.activity import build_period_filter, select_activity
 from beatbook.reports.models import DayReport
 from beatbook.team.schemas import LiveMember, RosterEntry, RosterStatus, TeamLiveRead
 from beatbook.tracking.models import (
@@ -27,9 +24,6 @@ from beatbook.users.models import User
 from beatbook.visits.models import Visit
 
 STALE_POSITION_AGE = dt.timedelta(minutes=10)
-
-AnyRow: TypeAlias = Row[*tuple[Any, ...]]
-AnySelect: TypeAlias = Select[*tuple[Any, ...]]
 
 
 def select_positions(caller: Caller) -> AnySelect:

@@ -7,7 +7,8 @@ from sqlalchemy.orm import Session
 from beatbook.access import build_team_scope, get_visible_user
 from beatbook.auth.dependencies import Caller
 from beatbook.company_time import ONE_DAY, get_today
-from beatbook.performance.activity import build_leave_filter, build_period_filter
+from beatbook.leave.queries import build_leave_filter
+from beatbook.performance.activity import build_period_filter
 from beatbook.plans.models import BeatStop
 from beatbook.plans.queries import select_plans_in_force
 from beatbook.reports.models import DayReport

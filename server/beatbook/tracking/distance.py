@@ -31,7 +31,7 @@ class TrackPoint(NamedTuple):
 
 
 def compute_distance_m(a_lat: float, a_lng: float, b_lat: float, b_lng: float) -> float:
-    """Return the haversine distance between two coordinates given in degrees."""
+    """Returns the haversine distance between two coordinates given in degrees."""
     haversine = (
         math.sin(math.radians(b_lat - a_lat) / 2) ** 2
         + math.cos(math.radians(a_lat))
@@ -54,7 +54,7 @@ def is_future_dated(point: TrackPoint) -> bool:
 
 
 def is_faster_than(start: TrackPoint, end: TrackPoint, speed_m_per_s: float) -> bool:
-    """Return True when the step exceeds `speed_m_per_s` even after both accuracy radii."""
+    """Returns True when the step exceeds `speed_m_per_s` even after both accuracy radii."""
     duration_s = (end.captured_at - start.captured_at).total_seconds()
     return (
         compute_step_m(start, end) - start.accuracy_m - end.accuracy_m > speed_m_per_s * duration_s
@@ -62,12 +62,12 @@ def is_faster_than(start: TrackPoint, end: TrackPoint, speed_m_per_s: float) -> 
 
 
 def is_drift(anchor: TrackPoint, point: TrackPoint, factor: float = DRIFT_ACCURACY_FACTOR) -> bool:
-    """Return True when measurement error alone explains the step from `anchor` to `point`."""
+    """Returns True when measurement error alone explains the step from `anchor` to `point`."""
     return compute_step_m(anchor, point) <= factor * (anchor.accuracy_m + point.accuracy_m)
 
 
 def is_lone_drift(anchor: TrackPoint, point: TrackPoint, next_point: TrackPoint | None) -> bool:
-    """Return True when a less accurate `point` barely leaves the drift radius for one ping."""
+    """Returns True when a less accurate `point` barely leaves the drift radius for one ping."""
     return (
         next_point is not None
         and point.accuracy_m > anchor.accuracy_m
@@ -77,13 +77,13 @@ def is_lone_drift(anchor: TrackPoint, point: TrackPoint, next_point: TrackPoint 
 
 
 def is_jump(start: TrackPoint, end: TrackPoint) -> bool:
-    """Return True for a brief step above road speed, or any step that no vehicle could make."""
+    """Returns True for a brief step above road speed, or any step that no vehicle could make."""
     is_brief = end.captured_at - start.captured_at <= MAX_JUMP_DURATION
     return is_faster_than(start, end, JUMP_SPEED_M_PER_S if is_brief else MAX_TRAVEL_SPEED_M_PER_S)
 
 
 def count_spike_points(origin: TrackPoint, following: Sequence[TrackPoint]) -> int:
-    """Return how many leading points of `following` leave `origin` and return, with a jump."""
+    """Returns how many leading points of `following` leave `origin` and return, with a jump."""
     return_radius_m = SPIKE_RETURN_RATIO * compute_step_m(origin, following[0])
     for count, (last_point, point) in enumerate(pairwise(following), start=1):
         if compute_step_m(origin, point) < return_radius_m:
@@ -106,7 +106,7 @@ def remove_spikes(points: Sequence[TrackPoint]) -> list[TrackPoint]:
 
 
 def remove_edge_spikes(points: Sequence[TrackPoint]) -> list[TrackPoint]:
-    """Drop a short first or last run that no vehicle could connect to the rest of the track.
+    """Drops a short first or last run that no vehicle could connect to the rest of the track.
 
     Such a run has no return step for `remove_spikes` to detect. A cached first fix is typical.
     """
@@ -135,7 +135,7 @@ def remove_drift(points: Sequence[TrackPoint]) -> list[TrackPoint]:
 
 
 def select_route_points(points: Iterable[TrackPoint]) -> list[TrackPoint]:
-    """Return the accepted points. `points` must be in capture order."""
+    """Returns the accepted points. `points` must be in capture order."""
     candidates = [
         point
         for point in points
@@ -145,5 +145,5 @@ def select_route_points(points: Iterable[TrackPoint]) -> list[TrackPoint]:
 
 
 def compute_route_distance_m(points: Iterable[TrackPoint]) -> float:
-    """Return the haversine sum over the accepted points. `points` must be in capture order."""
+    """Returns the haversine sum over the accepted points. `points` must be in capture order."""
     return math.fsum(compute_step_m(*step) for step in pairwise(select_route_points(points)))

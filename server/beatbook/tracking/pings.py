@@ -19,7 +19,7 @@ WITH batch AS (
         id uuid, session_id uuid, lat float8, lng float8, accuracy_m float8,
         at timestamptz, battery float8, mocked boolean
     )
-), verdict AS (
+), access_check AS (
     SELECT
         active,
         (
@@ -38,7 +38,7 @@ WITH batch AS (
         session_id, id, lat, lng, accuracy_m, at,
         CASE WHEN battery BETWEEN 0 AND 100 THEN battery END, coalesce(mocked, false)
     FROM batch
-    WHERE (SELECT active AND unknown_session_id IS NULL FROM verdict)
+    WHERE (SELECT active AND unknown_session_id IS NULL FROM access_check)
     ON CONFLICT DO NOTHING
     RETURNING *
 ), changed_sessions AS (
@@ -64,7 +64,7 @@ WITH batch AS (
     )
     WHERE excluded.captured_at > latest.captured_at OR excluded.session_id <> latest.session_id
 )
-SELECT active, unknown_session_id FROM verdict
+SELECT active, unknown_session_id FROM access_check
 """
 
 _PINGS_ADAPTER = TypeAdapter(list[Ping])
@@ -75,12 +75,12 @@ def store_pings(user_id: UUID, pings: list[Ping]) -> None:
     parameters = {"user_id": user_id, "pings": _PINGS_ADAPTER.dump_json(pings).decode()}
     try:
         with get_autocommit_engine().connect() as connection:
-            verdict = connection.exec_driver_sql(STORE_PINGS, parameters).first()
+            access_check = connection.exec_driver_sql(STORE_PINGS, parameters).first()
     except DataError:
         raise InvalidFieldError("pings", "a number or a UTC offset is out of range") from None
-    if verdict is None:
+    if access_check is None:
         raise InvalidAccessTokenError
-    if not verdict.active:
+    if not access_check.active:
         raise DisabledAccountError(user_id)
-    if verdict.unknown_session_id is not None:
-        raise NotFoundError("duty session", verdict.unknown_session_id)
+    if access_check.unknown_session_id is not None:
+        raise NotFoundError("duty session", access_check.unknown_session_id)

@@ -6,14 +6,11 @@ import pytest
 from beatbook.auth.throttle import MAX_ATTEMPT_COUNT, THROTTLE_WINDOW
 from beatbook.company_time import get_current_time
 from tests import factories
+from tests.clients import log_in
 from tests.field_writes import get_error, run_concurrently
 
 
-def log_in(client, identifier="SE1", password=factories.PASSWORD):
-    return client.post("/auth/login", json={"identifier": identifier, "password": password})
-
-
-def refresh(client, tokens):
+def refresh_tokens(client, tokens):
     return client.post("/auth/refresh", json={"refreshToken": tokens["refreshToken"]})
 
 
@@ -88,16 +85,16 @@ def test_throttle_blocks_the_right_password_until_its_window_ends(
 
 
 def test_refresh_token_survives_a_lost_reply(anonymous_client, tokens):
-    refresh(anonymous_client, tokens)
+    refresh_tokens(anonymous_client, tokens)
 
-    new_tokens = refresh(anonymous_client, tokens).json()
+    new_tokens = refresh_tokens(anonymous_client, tokens).json()
 
     assert get_summary(anonymous_client, new_tokens["accessToken"]).status_code == 200
 
 
 def test_tokens_are_not_interchangeable(anonymous_client, tokens):
     as_access = get_summary(anonymous_client, tokens["refreshToken"])
-    as_refresh = refresh(anonymous_client, {"refreshToken": tokens["accessToken"]})
+    as_refresh = refresh_tokens(anonymous_client, {"refreshToken": tokens["accessToken"]})
 
     assert get_error(as_access) == (401, "invalid_token")
     assert get_error(as_refresh) == (401, "invalid_refresh_token")
@@ -118,7 +115,7 @@ def test_disabling_a_user_refuses_both_tokens(session, anonymous_client, executi
     session.commit()
 
     assert get_error(get_summary(anonymous_client, tokens["accessToken"])) == (403, "disabled")
-    assert get_error(refresh(anonymous_client, tokens)) == (403, "disabled")
+    assert get_error(refresh_tokens(anonymous_client, tokens)) == (403, "disabled")
 
 
 def test_logout_revokes_only_that_login(anonymous_client, tokens):
@@ -126,8 +123,8 @@ def test_logout_revokes_only_that_login(anonymous_client, tokens):
 
     anonymous_client.post("/auth/logout", json={"refreshToken": tokens["refreshToken"]})
 
-    assert get_error(refresh(anonymous_client, tokens)) == (401, "invalid_refresh_token")
-    assert refresh(anonymous_client, other_tokens).status_code == 200
+    assert get_error(refresh_tokens(anonymous_client, tokens)) == (401, "invalid_refresh_token")
+    assert refresh_tokens(anonymous_client, other_tokens).status_code == 200
 
 
 def test_password_change_revokes_only_the_other_logins(anonymous_client, tokens):
@@ -135,8 +132,11 @@ def test_password_change_revokes_only_the_other_logins(anonymous_client, tokens)
 
     change_password(anonymous_client, tokens)
 
-    assert refresh(anonymous_client, tokens).status_code == 200
-    assert get_error(refresh(anonymous_client, other_tokens)) == (401, "invalid_refresh_token")
+    assert refresh_tokens(anonymous_client, tokens).status_code == 200
+    assert get_error(refresh_tokens(anonymous_client, other_tokens)) == (
+        401,
+        "invalid_refresh_token",
+    )
 
 
 def test_password_above_72_bytes_is_compared_in_full(anonymous_client, tokens):

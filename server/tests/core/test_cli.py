@@ -3,24 +3,15 @@ from pathlib import Path
 
 import pytest
 from sqlalchemy import create_engine
-from typer.testing import CliRunner
 
-from beatbook.cli import app as cli
 from beatbook.database import get_engine
 from beatbook.migrations import runner
 from beatbook.settings import get_settings
+from tests.clients import log_in, run_command
 from tests.field_writes import get_error
 
 OPENAPI_PATH = Path(__file__).parents[2] / "openapi.json"
 CREATE_ADMIN = "create-admin --employee-code A1 --name Anita --password-stdin"
-
-
-def run_command(command, stdin=None):
-    return CliRunner().invoke(cli, command, input=stdin)
-
-
-def log_in(client, identifier, password):
-    return client.post("/auth/login", json={"identifier": identifier, "password": password})
 
 
 def test_committed_openapi_description_is_current(monkeypatch):

@@ -4,15 +4,12 @@ import pytest
 
 from beatbook.customers.models import CustomerType
 from tests import factories
+from tests.clients import list_names
 
 
 def create_customer(client, territory, **fields):
     body = {"code": "007", "name": "Sri Stores", "type": "RETAILER"}
     return client.post("/customers", json=body | {"territoryId": str(territory.id)} | fields)
-
-
-def list_names(client, **params):
-    return [each["name"] for each in client.get("/customers", params=params).json()["items"]]
 
 
 def test_new_customer_is_active_and_needs_no_pin(admin_client, territory):
@@ -83,7 +80,7 @@ def test_list_customers_filters(session, admin_client, territory, customer, para
         lng=None,
     )
 
-    assert list_names(admin_client, **params) == ["Sri Balaji"]
+    assert list_names(admin_client, "/customers", **params) == ["Sri Balaji"]
 
 
 @pytest.mark.parametrize("client_name", ["executive_client", "head_client"])

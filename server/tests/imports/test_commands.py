@@ -1,13 +1,7 @@
-from typer.testing import CliRunner
-
-from beatbook.cli import app as cli
+from tests.clients import run_command
 from tests.spreadsheets import ITEM_HEADER, read_first_sheet
 
 ITEMS = f"{ITEM_HEADER}T1,Tea,Drinks,Hot,box,120.50\n"
-
-
-def run_command(command, stdin=None):
-    return CliRunner().invoke(cli, command, input=stdin)
 
 
 def test_imported_file_is_exported_to_standard_output(session, tmp_path):

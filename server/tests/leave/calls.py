@@ -22,7 +22,3 @@ def decide_leave(client, leave_id, status="APPROVED", **fields):
 
 def cancel_leave(client, leave_id):
     return client.post(f"/leave/{leave_id}/cancel", json={})
-
-
-def list_ids(client, path, **params):
-    return [item["id"] for item in client.get(path, params=params).json()["items"]]

@@ -3,7 +3,8 @@ import pytest
 from beatbook.leave.approvers import reassign_pending_leave
 from beatbook.users.models import Role
 from tests import factories
-from tests.leave.calls import cancel_leave, create_leave_id, decide_leave, list_ids
+from tests.clients import list_ids
+from tests.leave.calls import cancel_leave, create_leave_id, decide_leave
 
 
 @pytest.mark.parametrize("status", ["APPROVED", "REJECTED"])

@@ -1,7 +1,8 @@
 from functools import partial
 
+from tests.clients import list_ids
 from tests.field_writes import run_concurrently
-from tests.leave.calls import cancel_leave, create_leave, create_leave_id, decide_leave, list_ids
+from tests.leave.calls import cancel_leave, create_leave, create_leave_id, decide_leave
 
 
 def test_one_of_concurrent_overlapping_requests_is_stored(executive_client):

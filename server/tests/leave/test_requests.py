@@ -5,13 +5,13 @@ from sqlalchemy.exc import IntegrityError
 
 from beatbook.leave.models import LeaveStatus
 from tests import factories
+from tests.clients import list_ids
 from tests.leave.calls import (
     build_leave_body,
     cancel_leave,
     create_leave,
     create_leave_id,
     decide_leave,
-    list_ids,
 )
 
 MARCH_1 = dt.date(2027, 3, 1)

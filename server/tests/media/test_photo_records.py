@@ -4,6 +4,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.clients import list_ids
 from tests.uploads import upload_pdf, upload_photo
 
 
@@ -36,10 +37,6 @@ def create_record(path, build_request):
         return client.post(path, json=build_request([upload_photo(client)], **options)).json()
 
     return create
-
-
-def list_ids(client, path, **params):
-    return [record["id"] for record in client.get(path, params=params).json()["items"]]
 
 
 @pytest.mark.parametrize(

@@ -2,16 +2,13 @@ import pytest
 
 from beatbook.company_time import ONE_DAY, get_today
 from tests import factories
+from tests.clients import list_ids
 from tests.field_writes import get_error, post_json
 
 
 @pytest.fixture
 def order(session, visit, item):
     return factories.create_order(session, visit, [(item, 3)])
-
-
-def list_order_ids(client, **params):
-    return [order["id"] for order in client.get("/orders", params=params).json()["items"]]
 
 
 def cancel_order(client, order, cancelled_at, reason="Wrong shop"):
@@ -37,14 +34,17 @@ def test_date_filter_includes_both_ends(session, executive_client, visit, item, 
     ]
     date_range = {"from": get_today() - 2 * ONE_DAY, "to": get_today() - ONE_DAY}
 
-    assert list_order_ids(executive_client, **date_range) == [str(orders[1].id), str(orders[2].id)]
+    assert list_ids(executive_client, "/orders", **date_range) == [
+        str(orders[1].id),
+        str(orders[2].id),
+    ]
 
 
 def test_customer_filter_omits_other_customers(session, executive_client, order, territory):
     other_customer = factories.create_customer(session, territory)
 
-    assert list_order_ids(executive_client, customerId=order.customer_id) == [str(order.id)]
-    assert list_order_ids(executive_client, customerId=other_customer.id) == []
+    assert list_ids(executive_client, "/orders", customerId=order.customer_id) == [str(order.id)]
+    assert list_ids(executive_client, "/orders", customerId=other_customer.id) == []
 
 
 @pytest.mark.parametrize(
@@ -62,7 +62,7 @@ def test_order_is_readable_within_scope_only(request, order, client_name, status
 
     assert client.get(f"/orders/{order.id}").status_code == status_code
     assert client.get("/orders", params={"userId": order.user_id}).status_code == status_code
-    assert list_order_ids(client) == ([str(order.id)] if status_code == 200 else [])
+    assert list_ids(client, "/orders") == ([str(order.id)] if status_code == 200 else [])
 
 
 def test_author_cancels_on_the_same_day(executive_client, order, noon):

@@ -5,19 +5,12 @@ from sqlalchemy import select
 
 from beatbook.users.models import Role, UserTerritoryRemoval
 from tests import factories
+from tests.clients import list_names, log_in
 
 
 def create_user(client, **fields):
     body = {"employeeCode": "SE9", "name": "Nila", "role": "SE", "territoryIds": []}
     return client.post("/users", json=body | fields)
-
-
-def sign_in(client, identifier, password):
-    return client.post("/auth/login", json={"identifier": identifier, "password": password})
-
-
-def list_names(client, **params):
-    return [user["name"] for user in client.get("/users", params=params).json()["items"]]
 
 
 def test_create_user_stores_the_supervisor_and_territories(admin_client, head, territory):
@@ -33,7 +26,7 @@ def test_create_user_stores_the_supervisor_and_territories(admin_client, head, t
 def test_generated_password_signs_in_and_must_be_changed(admin_client, anonymous_client):
     password = create_user(admin_client).json()["initialPassword"]
 
-    response = sign_in(anonymous_client, "SE9", password)
+    response = log_in(anonymous_client, "SE9", password)
 
     assert response.json()["user"]["mustChangePassword"] is True
 
@@ -137,12 +130,12 @@ def test_admin_can_be_disabled_while_another_is_active(session, admin_client):
 def test_reset_password_replaces_the_password(admin_client, anonymous_client, executive):
     password = admin_client.post(f"/users/{executive.id}/reset-password").json()["initialPassword"]
 
-    assert sign_in(anonymous_client, "SE1", factories.PASSWORD).status_code == 401
-    assert sign_in(anonymous_client, "SE1", password).status_code == 200
+    assert log_in(anonymous_client, "SE1", factories.PASSWORD).status_code == 401
+    assert log_in(anonymous_client, "SE1", password).status_code == 200
 
 
 def test_reset_password_revokes_refresh_tokens(admin_client, anonymous_client, executive):
-    refresh_token = sign_in(anonymous_client, "SE1", factories.PASSWORD).json()["refreshToken"]
+    refresh_token = log_in(anonymous_client, "SE1", factories.PASSWORD).json()["refreshToken"]
 
     admin_client.post(f"/users/{executive.id}/reset-password")
 
@@ -158,7 +151,7 @@ def test_list_users_pages_in_name_order(session, admin_client):
 
     assert [user["name"] for user in first_page["items"]] == ["Anita", "bala"]
     assert first_page["totalCount"] == 3
-    assert list_names(admin_client, cursor=first_page["nextCursor"]) == ["Zoya"]
+    assert list_names(admin_client, "/users", cursor=first_page["nextCursor"]) == ["Zoya"]
 
 
 @pytest.mark.parametrize(
@@ -171,11 +164,11 @@ def test_list_users_pages_in_name_order(session, admin_client):
     ],
 )
 def test_list_users_filters(admin_client, executive, params, expected):
-    assert list_names(admin_client, **params) == expected
+    assert list_names(admin_client, "/users", **params) == expected
 
 
 def test_list_users_filters_by_supervisor(admin_client, head, executive, other_executive):
-    assert list_names(admin_client, supervisorId=head.id) == ["Esha"]
+    assert list_names(admin_client, "/users", supervisorId=head.id) == ["Esha"]
 
 
 @pytest.mark.parametrize(
