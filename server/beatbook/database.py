@@ -33,7 +33,7 @@ from beatbook.settings import PoolSettings, get_settings
 POOL_SIZE = PoolSettings().database_pool_size
 # Connections beyond POOL_SIZE serve the jobs.
 POOL_OVERFLOW = 2
-AUTOCOMMIT_POOL_SIZE = 7
+AUTOCOMMIT_POOL_SIZE = 3
 # JIT compilation costs more than any of the short statements that this server runs.
 CONNECTION_ARGUMENTS = {"options": "-c timezone=UTC -c jit=off", "connect_timeout": 5}
 
@@ -80,7 +80,7 @@ def get_engine() -> Engine:
 
 @cache
 def get_autocommit_engine() -> Engine:
-    """Returns the engine for ping uploads and live polls, which need no BEGIN or COMMIT."""
+    """Returns the engine for live polls, which need no BEGIN or COMMIT."""
     return _create_engine(
         pool_size=AUTOCOMMIT_POOL_SIZE, max_overflow=0, isolation_level="AUTOCOMMIT"
     )

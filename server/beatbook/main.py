@@ -37,6 +37,7 @@ from beatbook.sync.router import router as sync_router
 from beatbook.targets.router import router as targets_router
 from beatbook.team.router import router as team_router
 from beatbook.team.router import socket_router as team_socket_router
+from beatbook.tracking.ping_pool import create_ping_pool
 from beatbook.tracking.router import ping_router
 from beatbook.tracking.router import router as tracking_router
 from beatbook.users.router import router as users_router
@@ -75,8 +76,9 @@ AUTHENTICATED_ROUTERS = (
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     # Otherwise every full garbage collection scans the imported modules and pauses all requests.
     gc.freeze()
-    with schedule_jobs():
-        yield
+    async with create_ping_pool() as app.state.ping_pool:
+        with schedule_jobs():
+            yield
 
 
 def create_app() -> FastAPI:

@@ -2,11 +2,13 @@
 
 import datetime as dt
 import os
+from contextlib import asynccontextmanager
 from uuid import uuid4
 
 import psycopg
 import pytest
 from fastapi.testclient import TestClient
+from psycopg import AsyncConnection
 from sqlalchemy import event, make_url
 from sqlalchemy.orm import Session
 
@@ -17,6 +19,7 @@ from beatbook.main import create_app
 from beatbook.migrations.runner import upgrade_schema
 from beatbook.models import metadata
 from beatbook.settings import Settings, get_settings
+from beatbook.tracking.ping_pool import build_connection_arguments
 from beatbook.users.models import Role
 from tests import factories
 
@@ -106,9 +109,20 @@ def executed_statements(database_url):
         event.remove(engine, "before_cursor_execute", record_statement)
 
 
+class UnpooledConnections:
+    """Replaces the ping pool, which needs one event loop: `TestClient` starts one per request."""
+
+    @asynccontextmanager
+    async def connection(self):
+        async with await AsyncConnection.connect(**build_connection_arguments()) as connection:
+            yield connection
+
+
 @pytest.fixture(scope="session")
 def app():
-    return create_app()
+    app = create_app()
+    app.state.ping_pool = UnpooledConnections()
+    return app
 
 
 @pytest.fixture

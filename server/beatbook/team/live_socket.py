@@ -7,7 +7,6 @@ from fastapi import WebSocket, WebSocketDisconnect, status
 from fastapi.security.utils import get_authorization_scheme_param
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from beatbook.auth.tokens import InvalidAccessTokenError
 from beatbook.database import AUTOCOMMIT_POOL_SIZE
@@ -18,8 +17,8 @@ from beatbook.team.schemas import SocketCredentials
 POLL_INTERVAL_S = 1.0
 AUTHENTICATION_TIMEOUT_S = 5.0
 
-# Polls do not use the threads of requests, and leave most of their pool to ping uploads.
-_poll_limiter = anyio.CapacityLimiter(AUTOCOMMIT_POOL_SIZE // 2)
+# Polls use neither the threads nor the connections of requests.
+_poll_limiter = anyio.CapacityLimiter(AUTOCOMMIT_POOL_SIZE)
 
 
 async def _read_access_token(socket: WebSocket) -> str:
@@ -61,5 +60,5 @@ async def serve_live_socket(socket: WebSocket) -> None:
             await _push_changes(socket)
         except ApiError as error:
             await socket.close(status.WS_1008_POLICY_VIOLATION, error.code)
-        except (OperationalError, PoolTimeoutError):
+        except OperationalError:
             await socket.close(status.WS_1013_TRY_AGAIN_LATER, "database_unavailable")

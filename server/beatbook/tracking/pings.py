@@ -2,13 +2,13 @@
 
 from uuid import UUID
 
+from psycopg import DataError
+from psycopg_pool import AsyncConnectionPool
 from pydantic import TypeAdapter
-from sqlalchemy.exc import DataError
 
 from beatbook.auth.dependencies import DisabledAccountError
 from beatbook.auth.tokens import InvalidAccessTokenError
 from beatbook.company_time import MAX_CLOCK_SKEW
-from beatbook.database import get_autocommit_engine
 from beatbook.errors import InvalidFieldError, NotFoundError
 from beatbook.tracking.schemas import Ping
 
@@ -70,17 +70,19 @@ SELECT active, unknown_session_id FROM access_check
 _PINGS_ADAPTER = TypeAdapter(list[Ping])
 
 
-def store_pings(user_id: UUID, pings: list[Ping]) -> None:
+async def store_pings(pool: AsyncConnectionPool, user_id: UUID, pings: list[Ping]) -> None:
     """Stores all of `pings`, or none when the user is disabled or a session is not theirs."""
     parameters = {"user_id": user_id, "pings": _PINGS_ADAPTER.dump_json(pings).decode()}
     try:
-        with get_autocommit_engine().connect() as connection:
-            access_check = connection.exec_driver_sql(STORE_PINGS, parameters).first()
+        async with pool.connection() as connection:
+            cursor = await connection.execute(STORE_PINGS, parameters)
+            access_check = await cursor.fetchone()
     except DataError:
         raise InvalidFieldError("pings", "a number or a UTC offset is out of range") from None
     if access_check is None:
         raise InvalidAccessTokenError
-    if not access_check.active:
+    is_active, unknown_session_id = access_check
+    if not is_active:
         raise DisabledAccountError(user_id)
-    if access_check.unknown_session_id is not None:
-        raise NotFoundError("duty session", access_check.unknown_session_id)
+    if unknown_session_id is not None:
+        raise NotFoundError("duty session", unknown_session_id)

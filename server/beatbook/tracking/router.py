@@ -1,7 +1,6 @@
 from uuid import UUID
 
-from fastapi import APIRouter
-from fastapi.concurrency import run_in_threadpool
+from fastapi import APIRouter, Request
 from sqlalchemy.orm import Session
 
 from beatbook.auth.dependencies import AccessTokenClaims, CurrentCaller
@@ -61,6 +60,8 @@ def record_location_status(
 
 
 @ping_router.post("/pings")
-async def upload_pings(request: PingBatch, claims: AccessTokenClaims) -> PingReceipt:
-    await run_in_threadpool(store_pings, claims.user_id, request.pings)
+async def upload_pings(
+    request: PingBatch, claims: AccessTokenClaims, http_request: Request
+) -> PingReceipt:
+    await store_pings(http_request.app.state.ping_pool, claims.user_id, request.pings)
     return PingReceipt(accepted_count=len(request.pings))
