@@ -61,16 +61,7 @@ export const createShareSheet = () => {
     return { shares, shareFile: createRecorder(shares), shareText: createRecorder(shares) };
 };
 
-export const createExternalApps = () => {
-    const calls = [];
-    const openedMaps = [];
-    return {
-        calls,
-        openedMaps,
-        callPhone: createRecorder(calls),
-        openMap: createRecorder(openedMaps),
-    };
-};
+export const createExternalApps = () => ({ callPhone: async () => {}, openMap: async () => {} });
 
 /** Returns `photos`, up to the limit. An empty array stands for a cancelled pick. */
 export const createGallery = () => {

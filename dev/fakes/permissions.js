@@ -7,27 +7,18 @@ export const PERMISSION_NAMES = ["location", "backgroundLocation", "notification
 export const createPermissions = () => {
     const statuses = Object.fromEntries(PERMISSION_NAMES.map(name => [name, "granted"]));
     const requestResults = {};
-    const requests = [];
-    const openedSettings = [];
 
     return {
         getStatus: async name => statuses[name],
         request: async name => {
-            requests.push(name);
             if (statuses[name] === "denied") {
                 statuses[name] = requestResults[name] ?? "granted";
             }
             return statuses[name];
         },
-        openAppSettings: async () => {
-            openedSettings.push("app");
-        },
-        openLocationSettings: async () => {
-            openedSettings.push("location");
-        },
+        openAppSettings: async () => {},
+        openLocationSettings: async () => {},
 
-        requests,
-        openedSettings,
         setStatus: (name, status) => {
             statuses[name] = status;
         },

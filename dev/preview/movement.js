@@ -30,7 +30,7 @@ const playSteps = async steps => {
 };
 
 /** Moves north by one step a second, and resolves on arrival. */
-export const walkNorth = (distanceM = 200) => {
+export const walkNorth = distanceM => {
     const { lat, lng } = deviceSettings.getState().position;
     const stepCount = Math.ceil(distanceM / WALK_STEP_M);
     const stepDegrees = distanceM / stepCount / METRES_PER_LATITUDE_DEGREE;

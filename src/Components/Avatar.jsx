@@ -3,7 +3,7 @@ import { formatInitials } from "../Config/formatters";
 import { radius, tones } from "../Config/theme";
 import AppText from "./AppText";
 
-const TEXT_VARIANTS = { small: "captionStrong", medium: "bodyStrong", large: "title" };
+const TEXT_VARIANTS = { medium: "bodyStrong", large: "title" };
 
 const Avatar = ({ name, tone = "primary", size = "medium" }) => (
     <View aria-hidden style={[styles.avatar, styles[size], { backgroundColor: tones[tone].tint }]}>
@@ -15,7 +15,6 @@ const Avatar = ({ name, tone = "primary", size = "medium" }) => (
 
 const styles = StyleSheet.create({
     avatar: { alignItems: "center", justifyContent: "center", borderRadius: radius.pill },
-    small: { width: 32, height: 32 },
     medium: { width: 42, height: 42 },
     large: { width: 60, height: 60 },
 });

@@ -12,7 +12,6 @@ const VARIANTS = {
     danger: { fill: colors.error, content: colors.onPrimary },
     dangerTint: { fill: tones.error.tint, content: colors.error },
     text: { fill: colors.transparent, content: colors.primary },
-    dangerText: { fill: colors.transparent, content: colors.error },
 };
 
 /** When `onPress` returns a promise, the button is busy and ignores presses until it settles. */

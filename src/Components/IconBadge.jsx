@@ -10,7 +10,6 @@ const IconBadge = ({ icon, tone = "primary", size = "medium" }) => (
 
 const styles = StyleSheet.create({
     badge: { alignItems: "center", justifyContent: "center", borderRadius: radius.control },
-    small: { width: 36, height: 36 },
     medium: { width: sizes.badge, height: sizes.badge },
     large: { width: 64, height: 64, borderRadius: radius.sheet },
 });

@@ -7,7 +7,7 @@ import Icon from "./Icon";
 import Touchable from "./Touchable";
 
 /** A boolean field. The whole row is the switch, so its label is part of the touch target. */
-const SwitchField = ({ control, name, label, hint, isDisabled }) => {
+const SwitchField = ({ control, name, label, hint }) => {
     const { field, fieldState } = useController({ control, name });
     const isOn = Boolean(field.value);
 
@@ -17,7 +17,6 @@ const SwitchField = ({ control, name, label, hint, isDisabled }) => {
                 role="switch"
                 label={label}
                 aria-checked={isOn}
-                isDisabled={isDisabled}
                 onPress={() => field.onChange(!isOn)}
                 style={styles.row}
             >

@@ -62,7 +62,6 @@ export const typography = {
     title: createTextStyle(20, 28, fonts.semibold),
     heading: createTextStyle(18, 26, fonts.semibold),
     subheading: createTextStyle(16, 24, fonts.semibold),
-    bodyLarge: createTextStyle(16, 24, fonts.medium),
     body: createTextStyle(14, 20, fonts.regular),
     bodyMedium: createTextStyle(14, 20, fonts.medium),
     bodyStrong: createTextStyle(14, 20, fonts.semibold),

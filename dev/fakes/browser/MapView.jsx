@@ -45,7 +45,7 @@ const MapCanvas = ({
 
     const { camera } = view;
     const setCamera = nextCamera => setView({ fitKey, camera: nextCamera });
-    const zoomBy = factor => setCamera(zoomCamera(camera, factor, bottomInset));
+    const zoomMap = factor => setCamera(zoomCamera(camera, factor, bottomInset));
     const getDragDelta = event => [
         event.clientX - dragRef.current.x,
         event.clientY - dragRef.current.y,
@@ -66,7 +66,7 @@ const MapCanvas = ({
             }
             dragRef.current = null;
         },
-        onWheel: event => zoomBy(2 ** (-event.deltaY / WHEEL_PIXELS_PER_DOUBLING)),
+        onWheel: event => zoomMap(2 ** (-event.deltaY / WHEEL_PIXELS_PER_DOUBLING)),
     };
 
     const routePoints = route
@@ -91,10 +91,10 @@ const MapCanvas = ({
             ))}
             {isInteractive && (
                 <div className="map-zoom">
-                    <button aria-label="Zoom in" onClick={() => zoomBy(2)}>
+                    <button aria-label="Zoom in" onClick={() => zoomMap(2)}>
                         +
                     </button>
-                    <button aria-label="Zoom out" onClick={() => zoomBy(0.5)}>
+                    <button aria-label="Zoom out" onClick={() => zoomMap(0.5)}>
                         −
                     </button>
                 </div>

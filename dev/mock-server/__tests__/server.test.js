@@ -38,7 +38,7 @@ const sendRequest = (method, path, { body, user = executive, signal } = {}) =>
 const getJson = async (path, user) => (await sendRequest("GET", path, { user })).json();
 
 /** Posts `fields`, completed with samples from the request schema of `path`. */
-const post = (path, fields) =>
+const postJson = (path, fields) =>
     sendRequest("POST", path, {
         body: conformToSchema(findOperation("POST", path).requestSchema, fields),
     });
@@ -53,17 +53,17 @@ const uploadPhoto = () => {
 };
 
 const placeOrder = () =>
-    post("/orders", { lines: [{ itemId: items[0].id, qty: 3, unitPrice: "120.50" }] });
+    postJson("/orders", { lines: [{ itemId: items[0].id, qty: 3, unitPrice: "120.50" }] });
 
 const sendPing = () =>
-    post("/pings", { pings: [{ lat: 12.97, lng: 77.59, at: new Date().toISOString() }] });
+    postJson("/pings", { pings: [{ lat: 12.97, lng: 77.59, at: new Date().toISOString() }] });
 
 /** Stores one record of each kind that another route reads or updates, all with RECORD_ID. */
 const storeRecords = async () => {
-    await post("/duty-sessions", { startAt: new Date().toISOString() });
-    await post("/visits", { customerId: customers[0].id, checkInAt: new Date().toISOString() });
-    await post("/stop-skips", { stopId: plans[0].stops[0].id });
-    await Promise.all([placeOrder(), sendPing(), post("/leave"), uploadPhoto()]);
+    await postJson("/duty-sessions", { startAt: new Date().toISOString() });
+    await postJson("/visits", { customerId: customers[0].id, checkInAt: new Date().toISOString() });
+    await postJson("/stop-skips", { stopId: plans[0].stops[0].id });
+    await Promise.all([placeOrder(), sendPing(), postJson("/leave"), uploadPhoto()]);
 };
 
 describe("contract", () => {
@@ -101,7 +101,10 @@ describe("contract", () => {
     });
 
     test("a wrong password is refused", async () => {
-        const response = await post("/auth/login", { ...logins[0], password: "wrong-password" });
+        const response = await postJson("/auth/login", {
+            ...logins[0],
+            password: "wrong-password",
+        });
 
         expect((await response.json()).code).toBe("invalid_credentials");
     });

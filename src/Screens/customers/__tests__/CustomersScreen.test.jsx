@@ -13,14 +13,17 @@ const renderCustomers = customers => renderApp({ route: "Customers", sync: { cus
 test.each([
     ["முருக", "முருகன் ஸ்டோர்ஸ்"],
     ["किराना", "शर्मा किराना"],
-])("searching for %s finds the customer in that script", async (query, expectedName) => {
-    await renderCustomers(CUSTOMERS);
+])(
+    "field case 17: searching for %s finds the customer in that script",
+    async (query, expectedName) => {
+        await renderCustomers(CUSTOMERS);
 
-    await enterText("Search by name, code or phone", query);
+        await enterText("Search by name, code or phone", query);
 
-    expect(await screen.findByText("1 customer")).toBeOnTheScreen();
-    expect(screen.getByText(expectedName)).toBeOnTheScreen();
-});
+        expect(await screen.findByText("1 customer")).toBeOnTheScreen();
+        expect(screen.getByText(expectedName)).toBeOnTheScreen();
+    },
+);
 
 test("the type filter keeps only that type", async () => {
     await renderCustomers(CUSTOMERS);
