@@ -1,5 +1,5 @@
 import * as fs from "@dr.pogodin/react-native-fs";
-import { v4 as createUuid } from "uuid";
+import { v4 as createId } from "uuid";
 import { buildFileUri, getDirectoryPath, getFilePath, toSourcePath } from "./filePaths";
 
 const DOWNLOAD_IDLE_TIMEOUT_MS = 30_000;
@@ -19,7 +19,7 @@ const moveIntoArea = async (sourcePath, area, name) => {
 
 /** Gives `action` a temporary path, so that an interrupted write leaves nothing in an area. */
 const runWithTemporaryPath = async action => {
-    const temporaryPath = `${fs.CachesDirectoryPath}/${createUuid()}.partial`;
+    const temporaryPath = `${fs.CachesDirectoryPath}/${createId()}.partial`;
     try {
         return await action(temporaryPath);
     } finally {

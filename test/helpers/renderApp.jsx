@@ -1,4 +1,4 @@
-import { render } from "@testing-library/react-native";
+import { act, render } from "@testing-library/react-native";
 import App from "../../src/App";
 import { signInToStub } from "./signInToStub";
 
@@ -11,5 +11,7 @@ export const renderApp = async ({ route, params, prepare, ...options } = {}) => 
     await prepare?.(context.account);
     const routes = [{ name: "Home" }, ...(route ? [{ name: route, params }] : [])];
     render(<App services={context.services} initialState={{ routes }} />);
+    // Flushes the state updates of effects that await an already resolved promise.
+    await act(async () => {});
     return context;
 };

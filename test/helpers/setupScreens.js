@@ -1,4 +1,4 @@
-import { configure } from "@testing-library/react-native";
+import { cleanup, configure } from "@testing-library/react-native/pure";
 
 jest.mock(
     "react-native-safe-area-context",
@@ -6,3 +6,6 @@ jest.mock(
 );
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// The library's own hook yields before it unmounts, so a late reply would render outside `act`.
+afterEach(cleanup);

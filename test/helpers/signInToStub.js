@@ -1,7 +1,7 @@
 import { createFakePlatform } from "../../dev/fakes/createFakePlatform";
 import { configureFormats } from "../../src/Config/formatters";
 import { getNowIso } from "../../src/Domain/dates";
-import { buildCustomer, buildPosition, buildSyncReply, buildUser, COMPANY } from "./factories";
+import { buildSyncReply, buildUser, COMPANY } from "./factories";
 import { getAccount, launchServices, stopAllServices } from "./launchServices";
 import { startStubApi } from "./stubApi";
 
@@ -30,9 +30,7 @@ export const launchWithStub = async ({ user, sync, routes, platform: platformOve
     });
     stubApis.push(stubApi);
     const platform = createFakePlatform({ apiUrl: stubApi.url, ...platformOverrides });
-    for (const name of ["location", "backgroundLocation", "notifications"]) {
-        platform.permissions.setStatus(name, "granted");
-    }
+
     return { stubApi, platform, services: await launchServices(platform) };
 };
 
@@ -43,11 +41,4 @@ export const signInToStub = async options => {
     const account = getAccount(context.services);
     await account.sync.synchronize();
     return { ...context, account };
-};
-
-/** Starts the day if necessary, and checks in at the customer's pin. Resolves with the visit's ID. */
-export const startVisit = async (account, customer = buildCustomer()) => {
-    await account.duty.startDay();
-    const position = buildPosition({ lat: customer.lat, lng: customer.lng });
-    return account.visits.checkIn({ customer, position });
 };

@@ -1,7 +1,7 @@
 import { createFakePlatform } from "../../dev/fakes/createFakePlatform";
 import { createExecutives, getLogin } from "../helpers/executives";
-import { buildPosition } from "../helpers/factories";
 import { startFaultProxy } from "../helpers/faultProxy";
+import { placeOrder, startVisit } from "../helpers/fieldActions";
 import {
     getAccount,
     launchServices,
@@ -72,17 +72,8 @@ export const startPhone = async user => {
             platform.location.emitPosition(fields);
             await phone.account.tracker.updateTracking();
         },
-        /** Starts the day if necessary, and checks in at the pin. Resolves with the visit's ID. */
-        startVisit: async customer => {
-            await phone.account.duty.startDay();
-            const position = buildPosition({ lat: customer.lat, lng: customer.lng });
-            return phone.account.visits.checkIn({ customer, position });
-        },
-        /** Resolves with the order's ID. */
-        placeOrder: async (item, qty = 1) => {
-            await phone.account.orders.setItemQuantity(item, qty);
-            return phone.account.orders.placeOrder();
-        },
+        startVisit: customer => startVisit(phone.account, customer),
+        placeOrder: (item, qty) => placeOrder(phone.account, item, qty),
     };
     await phone.signIn(user);
     return phone;

@@ -1,8 +1,10 @@
 import { createFakePlatform } from "../../dev/fakes/createFakePlatform";
 import { buildCustomer, buildItem, buildSyncReply } from "../helpers/factories";
+import { startVisit } from "../helpers/fieldActions";
 import { getAccount, launchServices, stopServices } from "../helpers/launchServices";
-import { launchWithStub, signInToStub, startVisit } from "../helpers/signInToStub";
 import { setPhoneClock } from "../helpers/phoneClock";
+import { launchWithStub, signInToStub } from "../helpers/signInToStub";
+
 // Written by the first release. Never edit it: a new format needs a migration and a new fixture.
 import storageVersion1 from "./storageVersion1.json";
 

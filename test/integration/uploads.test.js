@@ -1,5 +1,5 @@
-import { FAULTS } from "../helpers/faultProxy";
 import { getToday } from "../../src/Domain/dates";
+import { FAULTS } from "../helpers/faultProxy";
 import { setUpCompany, startExecutive, waitForState } from "./fieldSetup";
 
 const company = setUpCompany();
@@ -76,7 +76,7 @@ test("field case 10: an outage and a captive portal dequeue nothing, and the ord
     let skippedMs = 0;
     jest.spyOn(performance, "now").mockImplementation(() => getRealTime() + skippedMs);
     /** Runs the scheduler's own ten-second tick, without the wait and without a connectivity event. */
-    const passSeconds = async secondCount => {
+    const advanceSeconds = async secondCount => {
         for (let tick = 0; tick < secondCount / 10; tick++) {
             skippedMs += 10_000;
             scheduler.runDueWork();
@@ -86,14 +86,14 @@ test("field case 10: an outage and a captive portal dequeue nothing, and the ord
 
     phone.injectFault(FAULTS.lostRequest);
     const orderId = await phone.placeOrder(tea);
-    await passSeconds(60);
+    await advanceSeconds(60);
     phone.injectFault(FAULTS.captivePortal);
-    await passSeconds(70);
+    await advanceSeconds(70);
     expect(phone.proxy.requests).toContainEqual({ route: "POST /orders", status: 200 });
     expect(getQueueStatuses()).toEqual(["PENDING"]);
 
     phone.clearFault();
-    await passSeconds(70);
+    await advanceSeconds(70);
 
     expect(await listOrderIds()).toEqual([orderId]);
 });

@@ -1,7 +1,7 @@
-import { createCompany } from "../support/company";
-import { startServer } from "../support/server";
 import { createExecutives, getLogin } from "../helpers/executives";
 import { getMiddayTimeZone } from "../helpers/middayTimeZone";
+import { createCompany } from "../support/company";
+import { startServer } from "../support/server";
 import { drawDayPlan } from "./dayPlan";
 import { startFaultyNetwork } from "./faultyNetwork";
 import { createFaultyPhone } from "./faultyPhone";
@@ -30,10 +30,17 @@ const createTerritory = async ({ admin, addCustomer, customers }, name) => {
 };
 
 /** Simulates the day of the executive `label`, which is also its seed. Resolves with `{label, plan, error?}`. */
-const simulateDay = async ({ label, market, server, mutation, countEvent, shouldKillServer }) => {
+const simulateDay = async ({
+    label,
+    masterData,
+    server,
+    mutation,
+    countEvent,
+    shouldKillServer,
+}) => {
     const createContext = name => ({ random: createRandom(`${label}/${name}`), countEvent });
     const login = getLogin(label);
-    const plan = drawDayPlan({ ...market, ...createContext("plan"), label });
+    const plan = drawDayPlan({ ...masterData, ...createContext("plan"), label });
     const network = await startFaultyNetwork({
         ...createContext("network"),
         server,
@@ -57,15 +64,15 @@ const simulateDay = async ({ label, market, server, mutation, countEvent, should
 
 /** Resolves with the violations of the days of `labels`. */
 const simulateBatch = async ({ labels, company, signal, ...context }) => {
-    const market = { ...(await createTerritory(company, labels[0])), items: company.items };
-    await createExecutives(company, { labels, territory: market.territory });
+    const masterData = { ...(await createTerritory(company, labels[0])), items: company.items };
+    await createExecutives(company, { labels, territory: masterData.territory });
     const remainingLabels = [...labels];
     const days = [];
     const runPhone = async () => {
         while (remainingLabels.length > 0 && !signal?.aborted) {
             const label = remainingLabels.shift();
             const shouldKillServer = label === labels[Math.floor(labels.length / 2)];
-            days.push(await simulateDay({ ...context, label, market, shouldKillServer }));
+            days.push(await simulateDay({ ...context, label, masterData, shouldKillServer }));
         }
     };
     await Promise.all(Array.from({ length: PHONE_COUNT }, runPhone));

@@ -1,4 +1,4 @@
-import { v4 as createUuid } from "uuid";
+import { v4 as createId } from "uuid";
 import { createMemoryStore } from "../storage";
 
 const OBJECT_STORE_NAME = "entries";
@@ -10,7 +10,7 @@ const awaitRequest = request =>
     });
 
 const getTabId = () => {
-    const tabId = sessionStorage.getItem("tabId") ?? createUuid();
+    const tabId = sessionStorage.getItem("tabId") ?? createId();
     sessionStorage.setItem("tabId", tabId);
     return tabId;
 };

@@ -12,7 +12,7 @@ const PROFILE_KEY = "signedInProfile";
 const LAST_USER_KEY = "lastUser";
 const FINAL_UPLOAD_TIMEOUT_MS = 5 * SECOND_MS;
 
-const waitAtMost = (promise, timeoutMs) =>
+const waitWithTimeout = (promise, timeoutMs) =>
     new Promise(resolve => {
         const timer = setTimeout(resolve, timeoutMs);
         promise.finally(() => {
@@ -147,7 +147,7 @@ export const createAuthentication = platform => {
                 return;
             }
             await account.duty.endDay();
-            await waitAtMost(account.scheduler.sendUploads(), FINAL_UPLOAD_TIMEOUT_MS);
+            await waitWithTimeout(account.scheduler.sendUploads(), FINAL_UPLOAD_TIMEOUT_MS);
             await removeAccount(account);
         });
 

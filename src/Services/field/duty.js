@@ -6,7 +6,7 @@ import { isSessionOpen } from "../../Domain/duty";
 import { serializeCalls } from "../storage/serialExecutor";
 
 /** The draft that names the session which this phone started. */
-export const OWN_SESSION_KEY = "dutySessionId";
+const OWN_SESSION_KEY = "dutySessionId";
 export const DUTY_PERMISSIONS = ["location", "backgroundLocation"];
 
 /** Resolves with the name of a permission that duty needs and lacks, or with null. */

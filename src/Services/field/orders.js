@@ -10,7 +10,7 @@ import {
 import { getNowIso, toDate } from "../../Domain/dates";
 import { toDecimalString } from "../../Domain/money";
 
-export const CART_KEY = "cart";
+const CART_KEY = "cart";
 const EMPTY_CART = { lines: [], remarks: "" };
 
 const createOrderWrite = ({ clientId, lines, remarks }, visit) => {
@@ -102,7 +102,6 @@ export const createOrders = ({ records, drafts, uploadQueue, getOpenVisit }) => 
         setLineQuantity: (line, qty) => setLines([{ ...line, qty }]),
         setRemarks: remarks => updateCart({ remarks }),
         setLines,
-        clearCart,
         placeOrder,
         cancelOrder,
     };

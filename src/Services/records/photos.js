@@ -1,4 +1,4 @@
-import { v4 as createUuid } from "uuid";
+import { v4 as createId } from "uuid";
 import { AppError } from "../../Api/errors";
 
 // A photo has its final URL, "/media/{id}", from the moment it is taken. Its file is in the area
@@ -19,7 +19,7 @@ const getFileName = url => `${getPhotoId(url)}.jpg`;
 
 /** Compresses the image at `sourceUri` into a form's storage, and resolves with the photo's URL. */
 export const storeDraftPhoto = async ({ platform }, sourceUri) => {
-    const url = MEDIA_URL_PREFIX + createUuid();
+    const url = MEDIA_URL_PREFIX + createId();
     try {
         for (const step of COMPRESSION_STEPS) {
             const { uri, sizeBytes } = await platform.imageResizer.resizeImage(sourceUri, step);
@@ -38,7 +38,7 @@ export const storeDraftPhoto = async ({ platform }, sourceUri) => {
 /** Like `storeDraftPhoto`, and deletes the camera's full-size file at `captureUri`. */
 export const storeCapturedPhoto = async (account, captureUri) => {
     const { fileSystem } = account.platform;
-    const name = `capture-${createUuid()}.jpg`;
+    const name = `capture-${createId()}.jpg`;
     await fileSystem.moveFile(captureUri, "cache", name);
     try {
         return await storeDraftPhoto(account, await fileSystem.getFileUri("cache", name));

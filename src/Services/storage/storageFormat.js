@@ -1,7 +1,7 @@
 import { AppError } from "../../Api/errors";
 
 /** Increase this, and migrate in `ensureStorageFormat`, when a stored shape changes. */
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 /** Marks new storage with the format version, and refuses to open storage of another version. */
 export const ensureStorageFormat = async appStorage => {

@@ -2,12 +2,12 @@ import { createStore } from "zustand/vanilla";
 import { POSITION_TIMEOUT_MS, SECOND_MS } from "../../Config/constants";
 
 const MAX_FRESH_AGE_MS = 20 * SECOND_MS;
-const MAX_GOOD_ACCURACY_M = 100;
+const MAX_ACCURACY_M = 100;
 
 export const isFresh = position =>
     position !== null && Math.abs(Date.now() - position.timestamp) <= MAX_FRESH_AGE_MS;
 
-const isGood = position => isFresh(position) && position.accuracyM <= MAX_GOOD_ACCURACY_M;
+const isFreshAndAccurate = position => isFresh(position) && position.accuracyM <= MAX_ACCURACY_M;
 
 /**
  * Shares the platform's one position watcher among listeners, and runs it only while there is one.
@@ -53,13 +53,15 @@ export const createPositionSource = location => {
      * but inaccurate one, or else with null.
      */
     const findPosition = async () => {
-        if (isGood(store.getState().position)) {
+        if (isFreshAndAccurate(store.getState().position)) {
             return store.getState().position;
         }
         let timer, unsubscribe;
         await new Promise(resolve => {
             timer = setTimeout(resolve, POSITION_TIMEOUT_MS);
-            unsubscribe = subscribe({ onPosition: position => isGood(position) && resolve() });
+            unsubscribe = subscribe({
+                onPosition: position => isFreshAndAccurate(position) && resolve(),
+            });
         });
         const { position } = store.getState();
         clearTimeout(timer);

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
+import { startVisit } from "../../../../test/helpers/fieldActions";
 import { renderApp } from "../../../../test/helpers/renderApp";
-import { startVisit } from "../../../../test/helpers/signInToStub";
 import { addDays, getToday } from "../../../Domain/dates";
 
 test("offline, the user's own day shows the work that is still queued", async () => {

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { buildItem } from "../../../../test/helpers/factories";
+import { placeOrder, startVisit } from "../../../../test/helpers/fieldActions";
 import { renderApp } from "../../../../test/helpers/renderApp";
-import { startVisit } from "../../../../test/helpers/signInToStub";
 import { replyWithError } from "../../../../test/helpers/stubApi";
 import { pressButton } from "../../../../test/helpers/userActions";
 import { getToday, toMonth } from "../../../Domain/dates";
@@ -28,8 +28,7 @@ test("queued value shows beside the achievement and is not part of it", async ()
         },
         prepare: async account => {
             await startVisit(account);
-            await account.orders.setItemQuantity(buildItem({ price: "100.00" }), 10);
-            await account.orders.placeOrder();
+            await placeOrder(account, buildItem({ price: "100.00" }), 10);
         },
     });
 

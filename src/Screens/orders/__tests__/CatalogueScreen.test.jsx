@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { buildItem, buildOrder } from "../../../../test/helpers/factories";
+import { startVisit } from "../../../../test/helpers/fieldActions";
 import { renderApp } from "../../../../test/helpers/renderApp";
-import { startVisit } from "../../../../test/helpers/signInToStub";
 import { pressButton } from "../../../../test/helpers/userActions";
 import ListRow from "../../../Components/ListRow";
 import Screen from "../../../Components/Screen";

@@ -1,14 +1,13 @@
 import { screen } from "@testing-library/react-native";
 import { buildItem } from "../../../../test/helpers/factories";
+import { placeOrder, startVisit } from "../../../../test/helpers/fieldActions";
 import { renderApp } from "../../../../test/helpers/renderApp";
-import { startVisit } from "../../../../test/helpers/signInToStub";
 import { replyWithError } from "../../../../test/helpers/stubApi";
 import { pressButton } from "../../../../test/helpers/userActions";
 
 const queueOrder = async account => {
     await startVisit(account);
-    await account.orders.setItemQuantity(buildItem({ price: "100.00" }), 3);
-    await account.orders.placeOrder();
+    await placeOrder(account, buildItem({ price: "100.00" }), 3);
 };
 
 const renderRefusedCheckIn = () =>

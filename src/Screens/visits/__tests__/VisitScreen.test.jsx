@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { buildOrder, buildPosition } from "../../../../test/helpers/factories";
+import { startVisit } from "../../../../test/helpers/fieldActions";
 import { renderApp } from "../../../../test/helpers/renderApp";
-import { startVisit } from "../../../../test/helpers/signInToStub";
 import { pressButton } from "../../../../test/helpers/userActions";
 
 const VISIT_ROUTE = { route: "Visit", params: { customerId: "customer-1" } };

@@ -1,7 +1,8 @@
 import moment from "moment-timezone";
 import { buildCustomer, buildPosition } from "../../../../test/helpers/factories";
+import { startVisit } from "../../../../test/helpers/fieldActions";
 import { setPhoneClock } from "../../../../test/helpers/phoneClock";
-import { signInToStub, startVisit } from "../../../../test/helpers/signInToStub";
+import { signInToStub } from "../../../../test/helpers/signInToStub";
 
 let account;
 

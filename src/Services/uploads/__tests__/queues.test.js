@@ -76,20 +76,35 @@ describe("upload queue", () => {
         expect(sentIds.length).toBeLessThan(130);
     });
 
-    test("only a failed entry can be discarded, and its dependants go with it", async () => {
-        api.post.mockRejectedValueOnce(createApiError(422));
-        const queue = await openQueue();
-        await queue.enqueue(
-            buildWrite("a"),
-            buildWrite("b", { dependsOn: ["a"] }),
-            buildWrite("c"),
-        );
-        await queue.sendDueEntries();
+    describe("discarding", () => {
+        /** "a" fails, "b" depends on it, and "c" is acknowledged. */
+        const openQueueWithFailure = async () => {
+            api.post.mockRejectedValueOnce(createApiError(422));
+            const queue = await openQueue();
+            await queue.enqueue(
+                buildWrite("a"),
+                buildWrite("b", { dependsOn: ["a"] }),
+                buildWrite("c"),
+            );
+            await queue.sendDueEntries();
+            return queue;
+        };
 
-        await expect(queue.discardEntry("b")).rejects.toMatchObject({ code: "not_discardable" });
-        await queue.discardEntry("a");
+        test("is refused for an entry that has not failed", async () => {
+            const queue = await openQueueWithFailure();
 
-        expect(await storage.listKeys()).toEqual(["c"]);
+            await expect(queue.discardEntry("b")).rejects.toMatchObject({
+                code: "not_discardable",
+            });
+        });
+
+        test("removes a failed entry with its dependants", async () => {
+            const queue = await openQueueWithFailure();
+
+            await queue.discardEntry("a");
+
+            expect(await storage.listKeys()).toEqual(["c"]);
+        });
     });
 
     test("a retried entry releases its dependants", async () => {
