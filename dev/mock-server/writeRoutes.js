@@ -65,6 +65,7 @@ const writeRoutes = {
     "POST /duty-sessions/{id}/end": createUpdateHandler("dutySessions", { status: "OFF" }),
     "POST /visits": createInsertHandler("visits"),
     "POST /visits/{id}/check-out": createUpdateHandler("visits"),
+    "POST /visits/{id}/discussion": createUpdateHandler("visits"),
     "POST /stop-skips": createInsertHandler("stopSkips", ({ body }) => ({
         customerId: plans.flatMap(plan => plan.stops).find(stop => stop.id === body.stopId)
             ?.customerId,

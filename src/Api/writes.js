@@ -13,6 +13,7 @@ export const WRITE_KINDS = {
     stopSkip: { collection: "stopSkips", path: "/stop-skips" },
     checkIn: { collection: "visits", path: "/visits" },
     checkOut: { collection: "visits", path: "/visits", action: "check-out" },
+    discussion: { collection: "visits", path: "/visits", action: "discussion" },
     order: { collection: "orders", path: "/orders" },
     orderCancel: { collection: "orders", path: "/orders", action: "cancel" },
     report: { collection: "reports", path: "/reports" },

@@ -23,6 +23,8 @@ export const createScheduler = account => {
         if (performance.now() >= nextCheckTime) {
             nextCheckTime = performance.now() + CHECK_INTERVAL_MS / 2;
             tracker.updateTracking();
+            // The draft stays after a storage failure, so the next check tries again.
+            account.visits.queueInterruptedDiscussion().catch(() => {});
         }
     };
 

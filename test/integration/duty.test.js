@@ -128,3 +128,19 @@ test("the tracker stops at 23:59", async () => {
     expect(phone.platform.location.getWatcherCount()).toBe(0);
     expect(phone.platform.backgroundTask.isRunning).toBe(false);
 });
+
+test("the note of a visit that was open at 23:59 uploads at the next launch", async () => {
+    phone.injectFault(FAULTS.lostRequest);
+    setPhoneClock(moment(`${addDays(getToday(), -1)}T18:00`));
+    const visitId = await phone.startVisit(company.customers[0]);
+    await phone.account.visits.saveDiscussion({ id: visitId }, "Wants a display");
+    jest.useRealTimers();
+
+    await phone.restartApp();
+    phone.clearFault();
+    await phone.uploadAndSync();
+
+    expect((await user.api.get("/visits")).items).toMatchObject([
+        { discussion: "Wants a display", flags: ["AUTO_CLOSED"] },
+    ]);
+});

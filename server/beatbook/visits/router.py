@@ -11,7 +11,14 @@ from beatbook.pagination import Page, get_page
 from beatbook.record_lists import CustomerRecordQuery, select_records
 from beatbook.visits import service
 from beatbook.visits.models import VISIT_SORT_KEY, Visit
-from beatbook.visits.schemas import CheckIn, CheckOut, StopSkipCreate, StopSkipRead, VisitRead
+from beatbook.visits.schemas import (
+    CheckIn,
+    CheckOut,
+    StopSkipCreate,
+    StopSkipRead,
+    VisitDiscussion,
+    VisitRead,
+)
 
 router = APIRouter(tags=["visits"])
 
@@ -28,6 +35,14 @@ def check_out(
     id: UUID, request: CheckOut, caller: CurrentCaller, session: DatabaseSession
 ) -> VisitRead:
     return VisitRead.model_validate(service.check_out(session, caller, id, request))
+
+
+@router.post("/visits/{id}/discussion")
+def save_discussion(
+    id: UUID, request: VisitDiscussion, caller: CurrentCaller, session: DatabaseSession
+) -> VisitRead:
+    visit = service.save_discussion(session, caller, id, request.discussion)
+    return VisitRead.model_validate(visit)
 
 
 @router.get("/visits")

@@ -72,6 +72,10 @@ class CheckOut(WireModel):
     outcome_reason: ShortText | None = None
 
 
+class VisitDiscussion(WireModel):
+    discussion: LongText
+
+
 class StopSkipCreate(WireModel):
     id: UUID
     stop_id: UUID

@@ -103,6 +103,14 @@ def check_out(session: Session, caller: Caller, visit_id: UUID, request: CheckOu
     return visit
 
 
+def save_discussion(session: Session, caller: Caller, visit_id: UUID, discussion: str) -> Visit:
+    """Stores the note of a visit that has no check-out of its own, which would carry the note."""
+    visit, _ = lock_own_visit(session, caller, visit_id)
+    if visit.check_out_fingerprint is None:
+        visit.discussion = discussion
+    return visit
+
+
 def skip_stop(session: Session, caller: Caller, request: StopSkipCreate) -> StopSkip:
     def build_stop_skip() -> StopSkip:
         stop = _get_own_stop(session, caller, request.stop_id)

@@ -53,6 +53,7 @@ def _build_working_day_bodies(company):
             "outcome": "NO_ORDER",
             "outcomeReason": "Enough stock",
         },
+        "POST /visits/{unfinished_visit}/discussion": {"discussion": "Stock"},
         "POST /orders": {
             "clientId": uuid4(),
             "visitId": company.unfinished_visit,

@@ -204,3 +204,12 @@ def test_stop_of_another_user_cannot_be_skipped(session, head_client, executive,
     plan = factories.create_plan(session, executive, [customer])
 
     assert get_error(skip_stop(head_client, plan)) == (404, "not_found")
+
+
+def test_discussion_does_not_replace_the_note_of_a_check_out(executive_client, check_in_now, noon):
+    visit_id = check_in_now().json()["id"]
+    check_out(executive_client, visit_id, noon, discussion="Overstocked")
+
+    response = executive_client.post(f"/visits/{visit_id}/discussion", json={"discussion": "Late"})
+
+    assert response.json()["discussion"] == "Overstocked"

@@ -30,6 +30,7 @@ const DESCRIPTIONS = {
     stopSkip: ["skip-forward", "amber", () => "Skipped stop"],
     checkIn: ["map-pin", "indigo", () => "Check-in"],
     checkOut: ["log-out", "indigo", () => "Check-out"],
+    discussion: ["edit-3", "indigo", () => "Discussion note"],
     order: ["shopping-bag", "blue", ({ record }) => joinDetails("Order", describeTotal(record))],
     orderCancel: [
         "x-circle",

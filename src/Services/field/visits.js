@@ -83,6 +83,21 @@ export const createVisits = ({ records, drafts, uploadQueue, getActiveSession })
 
     const checkOut = outcomeFields => uploadQueue.enqueue(...createCheckOutWrites(outcomeFields));
 
+    /** Queues the note of a visit that 23:59 or another phone closed, with no check-out. */
+    const queueInterruptedDiscussion = async () => {
+        const draft = drafts.get(DISCUSSION_KEY);
+        const visit = records.getAll("visits").find(({ id }) => id === draft?.visitId);
+        if (visit === undefined || visit.sessionId === getActiveSession()?.id) {
+            return;
+        }
+        const body = { discussion: draft.text.trim() };
+        if (body.discussion !== "" && !visit.discussion) {
+            const record = { ...body, customerName: visit.customerName };
+            await uploadQueue.enqueue({ kind: "discussion", recordId: visit.id, body, record });
+        }
+        await drafts.remove(DISCUSSION_KEY);
+    };
+
     const skipStop = ({ stop, customer, reason }) => {
         const body = { id: createId(), stopId: stop.id, date: getToday(), reason };
         const record = { ...body, customerId: customer.id, customerName: customer.name };
@@ -106,6 +121,7 @@ export const createVisits = ({ records, drafts, uploadQueue, getActiveSession })
         checkIn: serializeCalls(checkIn),
         createCheckOutWrites,
         checkOut,
+        queueInterruptedDiscussion,
         skipStop,
         addOutlet,
     };
