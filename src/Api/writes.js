@@ -29,7 +29,7 @@ export const WRITE_KINDS = {
 export const isUpdateKind = kind => WRITE_KINDS[kind].action !== undefined;
 
 /** Sends a queue entry and resolves with the stored record. */
-export const sendWrite = (api, { kind, recordId, body, file }) => {
+export const sendQueuedWrite = (api, { kind, recordId, body, file }) => {
     const { path, action } = WRITE_KINDS[kind];
     if (file) {
         return api.uploadFile(path, { file, fields: body });

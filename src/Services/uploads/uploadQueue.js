@@ -1,5 +1,5 @@
 import { AppError } from "../../Api/errors";
-import { isUpdateKind, sendWrite } from "../../Api/writes";
+import { isUpdateKind, sendQueuedWrite } from "../../Api/writes";
 import { findDependants, isBlocked } from "../../Domain/uploadDependencies";
 import { openEntryStore } from "./entryStore";
 import { createQueueRunner } from "./queueRunner";
@@ -29,7 +29,7 @@ export const openUploadQueue = async ({ storage, api, fileSystem, onAcknowledged
     };
 
     const sendBatch = async ([entry]) => {
-        const result = await sendWrite(api, entry);
+        const result = await sendQueuedWrite(api, entry);
         await entryStore.updateEntries([entry.id], { status: "ACKNOWLEDGED", result });
         onAcknowledged();
     };
