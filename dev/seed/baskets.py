@@ -32,13 +32,13 @@ def choose_quantity(item: Item, line_value: float) -> int:
 
 def choose_basket(random: Random, customer: Customer, items: Sequence[Item]) -> dict[Item, int]:
     """Returns the quantities of one order, with at least one item."""
-    habit = create_random("habit", customer.id)
+    customer_random = create_random("habit", customer.id)
     best_sellers = [item for item in items if item.code in BEST_SELLER_CODES]
     regular_items = [
-        *habit.sample(best_sellers, min(2, len(best_sellers))),
-        *habit.choices(items, k=habit.randint(1, 4)),
+        *customer_random.sample(best_sellers, min(2, len(best_sellers))),
+        *customer_random.choices(items, k=customer_random.randint(1, 4)),
     ]
-    line_value = LINE_VALUES[customer.type] * habit.uniform(0.7, 1.4)
+    line_value = LINE_VALUES[customer.type] * customer_random.uniform(0.7, 1.4)
 
     basket = {
         item: choose_quantity(item, line_value * random.choice([1, 1, 1, 1, 0.6, 1.5]))

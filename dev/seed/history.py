@@ -10,7 +10,7 @@ from sqlalchemy.orm import Session
 
 from anomalies import apply_anomaly
 from baskets import load_items
-from beatbook.company_time import ONE_DAY, combine_company_time
+from beatbook.company_time import ONE_DAY, combine_company_time, list_dates
 from beatbook.customers.models import Customer
 from beatbook.leave.models import LeaveRequest, LeaveStatus
 from beatbook.plans.queries import select_planned_stops
@@ -60,9 +60,9 @@ def load_recorded_dates(session: Session) -> set[UserDate]:
 
 def load_leave_dates(session: Session) -> set[UserDate]:
     return {
-        (leave.user_id, leave.start_date + offset * ONE_DAY)
+        (leave.user_id, date)
         for leave in session.scalars(select(LeaveRequest).filter_by(status=LeaveStatus.APPROVED))
-        for offset in range((leave.end_date - leave.start_date).days + 1)
+        for date in list_dates(leave.start_date, leave.end_date)
     }
 
 
@@ -118,8 +118,7 @@ def fill_history(session: Session, first_date: dt.date, today: dt.date) -> list[
     recorded_dates, leave_dates = load_recorded_dates(session), load_leave_dates(session)
     items = load_items(session)
     days = []
-    for offset in range((today - first_date).days):
-        date = first_date + offset * ONE_DAY
+    for date in list_dates(first_date, today - ONE_DAY):
         is_recent = today - date <= RECENT_PERIOD
         for index, executive in enumerate(EXECUTIVES):
             key = (executive.id, date)

@@ -3,17 +3,14 @@ import datetime as dt
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from beatbook.company_time import ONE_DAY, format_month
+from beatbook.company_time import format_month, list_dates
 from beatbook.targets.models import Target
 from determinism import create_random, derive_id
 from staff import EXECUTIVES
 
 
 def add_missing_targets(session: Session, first_date: dt.date, today: dt.date) -> None:
-    months = {
-        format_month(first_date + offset * ONE_DAY)
-        for offset in range((today - first_date).days + 1)
-    }
+    months = {format_month(date) for date in list_dates(first_date, today)}
     rows = [
         {
             "id": derive_id("target", executive.code, month),
