@@ -35,7 +35,11 @@ POOL_SIZE = PoolSettings().database_pool_size
 POOL_OVERFLOW = 2
 AUTOCOMMIT_POOL_SIZE = 3
 # JIT compilation costs more than any of the short statements that this server runs.
-CONNECTION_ARGUMENTS = {"options": "-c timezone=UTC -c jit=off", "connect_timeout": 5}
+# Exports read their cursors to the end. Planned for its first rows, a cursor scans all orders.
+CONNECTION_ARGUMENTS = {
+    "options": "-c timezone=UTC -c jit=off -c cursor_tuple_fraction=1",
+    "connect_timeout": 5,
+}
 
 
 AnyRow: TypeAlias = Row[*tuple[Any, ...]]

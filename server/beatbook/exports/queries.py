@@ -2,7 +2,7 @@
 
 import datetime as dt
 
-from sqlalchemy import Integer, case, func, or_, select
+from sqlalchemy import Integer, case, func, or_, select, true
 from sqlalchemy.orm import aliased
 
 from beatbook.access import build_user_scope
@@ -63,6 +63,10 @@ def select_order_rows(caller: Caller, start_date: dt.date, end_date: dt.date) ->
     end_at = combine_company_time(end_date + ONE_DAY)
     is_cancelled = Order.cancellation_received_at < end_at
     status = case((is_cancelled, OrderStatus.CANCELLED.value), else_=OrderStatus.PLACED.value)
+    # ORDER BY keeps this an index lookup per order; a join may be planned as a scan of all lines.
+    lines = (
+        select(OrderLine).where(OrderLine.order_id == Order.id).order_by(OrderLine.seq).lateral()
+    )
     return (
         select(
             Order.number.label("order_number"),
@@ -71,17 +75,17 @@ def select_order_rows(caller: Caller, start_date: dt.date, end_date: dt.date) ->
             Order.placed_at,
             *EMPLOYEE_COLUMNS,
             *CUSTOMER_COLUMNS,
-            OrderLine.item_code,
-            OrderLine.item_name,
-            OrderLine.unit,
-            OrderLine.qty,
-            OrderLine.unit_price,
-            OrderLine.line_total,
+            lines.c.item_code,
+            lines.c.item_name,
+            lines.c.unit,
+            lines.c.qty,
+            lines.c.unit_price,
+            lines.c.line_total,
             Order.remarks,
             case((is_cancelled, Order.cancelled_at)).label("cancelled_at"),
             case((is_cancelled, Order.cancel_reason)).label("cancel_reason"),
         )
-        .join_from(Order, OrderLine)
+        .join_from(Order, lines, true())
         .join(User, User.id == Order.user_id)
         .join(Customer, Customer.id == Order.customer_id)
         .where(
@@ -91,7 +95,7 @@ def select_order_rows(caller: Caller, start_date: dt.date, end_date: dt.date) ->
                 (Order.cancellation_received_at >= start_at) & is_cancelled,
             ),
         )
-        .order_by(Order.number, OrderLine.seq)
+        .order_by(Order.number, lines.c.seq)
     )
 
 
