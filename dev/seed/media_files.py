@@ -22,8 +22,6 @@ def add_media(
         owner_id=owner_id,
         content_type=content_type,
         size_bytes=len(content),
-        record_table=record.__tablename__,
-        record_id=record.id,
     )
     path = get_media_path(media.id)
     path.parent.mkdir(parents=True, exist_ok=True)

@@ -4,10 +4,10 @@ import datetime as dt
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select, union
+from sqlalchemy import ColumnElement, SQLColumnExpression, select, union
 from sqlalchemy.orm import Session
 
-from beatbook.access import build_user_scope, select_visible_customers
+from beatbook.access import build_membership, build_user_scope, select_visible_customers
 from beatbook.auth.dependencies import Caller
 from beatbook.company_time import get_current_time
 from beatbook.customers.models import (
@@ -17,7 +17,7 @@ from beatbook.customers.models import (
     TerritoryParentChange,
 )
 from beatbook.errors import NotFoundError
-from beatbook.users.models import Role, UserTerritory, UserTerritoryRemoval
+from beatbook.users.models import Role, SupervisorChange, UserTerritory, UserTerritoryRemoval
 
 REASSIGNMENT_GRACE_PERIOD = dt.timedelta(days=7)
 
@@ -27,15 +27,28 @@ class WritableCustomer(NamedTuple):
     is_reassigned: bool
 
 
+def build_recent_user_scope(
+    caller: Caller, user_id: SQLColumnExpression[UUID]
+) -> ColumnElement[bool]:
+    """Like `build_user_scope`, with those who reported to `caller` within the grace period."""
+    former_report_ids = select(SupervisorChange.user_id).where(
+        SupervisorChange.previous_supervisor_id == caller.id,
+        SupervisorChange.changed_at >= get_current_time() - REASSIGNMENT_GRACE_PERIOD,
+    )
+    return build_user_scope(caller, user_id) | build_membership(user_id, former_report_ids)
+
+
 def get_recent_territory_ids(session: Session, caller: Caller) -> set[UUID]:
     """Returns the territories in the caller's scope now or within the grace period."""
     if caller.role == Role.ADMIN:
         return set(session.scalars(select(Territory.id)))
     cutoff = get_current_time() - REASSIGNMENT_GRACE_PERIOD
     assignments = union(
-        select(UserTerritory.territory_id).where(build_user_scope(caller, UserTerritory.user_id)),
+        select(UserTerritory.territory_id).where(
+            build_recent_user_scope(caller, UserTerritory.user_id)
+        ),
         select(UserTerritoryRemoval.territory_id).where(
-            build_user_scope(caller, UserTerritoryRemoval.user_id),
+            build_recent_user_scope(caller, UserTerritoryRemoval.user_id),
             UserTerritoryRemoval.changed_at >= cutoff,
         ),
     ).subquery()

@@ -10,6 +10,7 @@ from beatbook.coaching.models import CoachingCall, CoachingParticipant
 from beatbook.coaching.schemas import CoachingCallCreate
 from beatbook.errors import InvalidFieldError, NotFoundError
 from beatbook.idempotency import create_once
+from beatbook.offline_access import build_recent_user_scope
 from beatbook.record_lists import RecordQuery, build_date_filter
 from beatbook.users.models import User
 
@@ -18,7 +19,7 @@ def _check_participants(session: Session, caller: Caller, user_ids: list[UUID]) 
     # Inactive users pass: an offline phone cannot know that one has been disabled.
     team_ids = session.scalars(
         select(User.id).where(
-            User.id.in_(user_ids), User.id != caller.id, build_user_scope(caller, User.id)
+            User.id.in_(user_ids), User.id != caller.id, build_recent_user_scope(caller, User.id)
         )
     ).all()
     if len(team_ids) != len(user_ids):

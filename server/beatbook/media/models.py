@@ -22,9 +22,6 @@ class Media(IdempotentRecord):
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     content_type: Mapped[str]
     size_bytes: Mapped[int]
-    # Table name and ID of the record that uses the file; both are null until one does.
-    record_table: Mapped[str | None]
-    record_id: Mapped[UUID | None]
     created_at: Mapped[dt.datetime] = mapped_column(server_default=func.now())
 
     @property

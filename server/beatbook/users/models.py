@@ -43,6 +43,18 @@ class UserTerritoryRemoval(Base):
     changed_at: Mapped[dt.datetime] = mapped_column(server_default=func.now())
 
 
+class SupervisorChange(Base):
+    """Written by a trigger when a user leaves a supervisor."""
+
+    __tablename__ = "supervisor_changes"
+    __table_args__ = (Index(None, "previous_supervisor_id", "changed_at"),)
+
+    id: Mapped[int] = mapped_column(Identity(), primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    previous_supervisor_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    changed_at: Mapped[dt.datetime] = mapped_column(server_default=func.now())
+
+
 class User(Base):
     __tablename__ = "users"
     __table_args__ = (

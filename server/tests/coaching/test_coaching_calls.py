@@ -1,7 +1,10 @@
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import update
 
+from beatbook.company_time import ONE_DAY, get_current_time
+from beatbook.users.models import SupervisorChange
 from tests import factories
 
 
@@ -84,3 +87,16 @@ def test_list_filters_by_participant_and_date(session, head, head_client, execut
     expected = post_call(head_client, [executive], date="2027-01-05").json()
 
     assert list_calls(head_client, userId=str(executive.id), **{"from": "2027-01-05"}) == [expected]
+
+
+@pytest.mark.parametrize(("age_days", "status_code"), [(6, 200), (8, 422)])
+def test_call_accepts_former_report_for_seven_days(
+    session, head_client, executive, other_head, age_days, status_code
+):
+    executive.supervisor_id = other_head.id
+    session.flush()
+    changed_at = get_current_time() - age_days * ONE_DAY
+    session.execute(update(SupervisorChange).values(changed_at=changed_at))
+    session.commit()
+
+    assert post_call(head_client, [executive]).status_code == status_code

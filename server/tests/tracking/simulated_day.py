@@ -20,8 +20,7 @@ def create_point(elapsed_s, north_m=0.0, east_m=0.0, accuracy_m=10.0):
     captured_at = START_TIME + timedelta(seconds=elapsed_s)
     return TrackPoint(
         lat=ORIGIN_LAT + north_m / METERS_PER_DEGREE,
-        lng=ORIGIN_LNG
-        + east_m / (METERS_PER_DEGREE * math.cos(math.radians(ORIGIN_LAT))),
+        lng=ORIGIN_LNG + east_m / (METERS_PER_DEGREE * math.cos(math.radians(ORIGIN_LAT))),
         accuracy_m=accuracy_m,
         captured_at=captured_at,
         received_at=captured_at,
@@ -40,9 +39,7 @@ def simulate_day(seed):
             generator.gauss(0, accuracy_m / ACCURACY_PER_DEVIATION) for _ in range(2)
         )
         points.append(
-            create_point(
-                elapsed_s, north_m + north_error_m, east_m + east_error_m, accuracy_m
-            )
+            create_point(elapsed_s, north_m + north_error_m, east_m + east_error_m, accuracy_m)
         )
 
     record_ping(10)

@@ -11,16 +11,11 @@ from beatbook.tracking.distance import (
 )
 from tests.tracking.simulated_day import create_point, simulate_day
 
-VECTORS = json.loads(
-    (Path(__file__).parents[3] / "test/vectors/distances.json").read_text()
-)
+VECTORS = json.loads((Path(__file__).parents[3] / "test/vectors/distances.json").read_text())
 
 
 def create_walk(point_count, start_s=0):
-    return [
-        create_point(start_s + 80 * index, north_m=100 * index)
-        for index in range(point_count)
-    ]
+    return [create_point(start_s + 80 * index, north_m=100 * index) for index in range(point_count)]
 
 
 @pytest.mark.parametrize("vector", VECTORS, ids=lambda vector: vector["name"])
@@ -39,10 +34,7 @@ def test_distance_is_zero_without_a_step(point_count):
 
 @pytest.mark.parametrize(("accuracy_m", "expected_count"), [(100, 1), (100.1, 0)])
 def test_accuracy_limit_is_inclusive(accuracy_m, expected_count):
-    assert (
-        len(select_route_points([create_point(0, accuracy_m=accuracy_m)]))
-        == expected_count
-    )
+    assert len(select_route_points([create_point(0, accuracy_m=accuracy_m)])) == expected_count
 
 
 def test_mocked_point_is_excluded():
@@ -59,9 +51,7 @@ def test_point_over_five_minutes_ahead_of_receipt_is_excluded(lead_s, expected_c
 
 def test_drift_around_a_stationary_point_adds_no_distance():
     points = [
-        create_point(120 * index, accuracy_m=50)._replace(
-            lat=12.9703 if index % 2 else 12.97
-        )
+        create_point(120 * index, accuracy_m=50)._replace(lat=12.9703 if index % 2 else 12.97)
         for index in range(31)
     ]
 
@@ -148,6 +138,4 @@ def test_return_flight_with_one_ping_at_the_destination_counts():
 def test_thirty_stop_day_with_indoor_drift_is_within_five_percent(seed):
     points, expected_length_m = simulate_day(seed)
 
-    assert compute_route_distance_m(points) == pytest.approx(
-        expected_length_m, rel=0.05
-    )
+    assert compute_route_distance_m(points) == pytest.approx(expected_length_m, rel=0.05)

@@ -213,3 +213,16 @@ def test_discussion_does_not_replace_the_note_of_a_check_out(executive_client, c
     response = executive_client.post(f"/visits/{visit_id}/discussion", json={"discussion": "Late"})
 
     assert response.json()["discussion"] == "Overstocked"
+
+
+def test_head_can_check_in_at_the_customer_of_a_former_report(
+    session, head, head_client, executive, other_head, other_territory, noon
+):
+    executive.territory_assignments = [UserTerritory(territory_id=other_territory.id)]
+    executive.supervisor_id = other_head.id
+    customer = factories.create_customer(session, other_territory)
+    duty_session = factories.create_duty_session(session, head, start_at=noon - MINUTE)
+
+    response = check_in(head_client, duty_session.id, customer, noon)
+
+    assert response.json()["flags"] == ["CUSTOMER_REASSIGNED"]

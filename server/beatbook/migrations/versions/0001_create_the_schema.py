@@ -433,8 +433,6 @@ def create_tables() -> None:
         sa.Column("owner_id", sa.Uuid(), nullable=False),
         sa.Column("content_type", sa.Text(), nullable=False),
         sa.Column("size_bytes", sa.Integer(), nullable=False),
-        sa.Column("record_table", sa.Text(), nullable=True),
-        sa.Column("record_id", sa.Uuid(), nullable=True),
         sa.Column(
             "created_at",
             sa.DateTime(timezone=True),
