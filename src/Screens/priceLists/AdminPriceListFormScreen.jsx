@@ -40,20 +40,20 @@ const AdminPriceListFormScreen = ({ navigation }) => {
     const [id] = useState(() => createId());
     const { control, handleSubmit, formState } = useForm({
         resolver: zodResolver(PRICE_LIST_SCHEMA),
-        defaultValues: { document: null, version: "", effectiveFrom: today },
+        defaultValues: { pdf: null, version: "", effectiveFrom: today },
     });
-    const { field, fieldState } = useController({ control, name: "document" });
+    const { field, fieldState } = useController({ control, name: "pdf" });
     const disableGuard = useUnsavedChangesGuard(formState.isDirty);
 
     const pickDocument = withErrorToast(async () => {
-        const document = await account.platform.documentPicker.pickDocument([PDF_MIME_TYPE]);
-        if (document) {
-            field.onChange({ ...document, mediaId: createId() });
+        const pdf = await account.platform.documentPicker.pickDocument([PDF_MIME_TYPE]);
+        if (pdf) {
+            field.onChange({ ...pdf, mediaId: createId() });
         }
     });
 
-    const savePriceList = withErrorToast(async ({ document, ...fields }) => {
-        await publishPriceList({ id, ...fields, pdfUrl: await uploadPdf(account, document) });
+    const savePriceList = withErrorToast(async ({ pdf, ...fields }) => {
+        await publishPriceList({ id, ...fields, pdfUrl: await uploadPdf(account, pdf) });
         showToast(fields.effectiveFrom > today ? "Price list scheduled" : "Price list published");
         disableGuard();
         closeScreen(navigation);

@@ -22,7 +22,7 @@ const ImportScreen = ({ navigation, route }) => {
     const [kind, setKind] = useState(route.params?.kind ?? "customers");
     const isOnline = useIsOnline();
     const withErrorToast = useErrorToast();
-    const { document, isPreview, uploadPercent, error, result, ...actions } = useImport(kind);
+    const { spreadsheet, isPreview, uploadPercent, error, result, ...actions } = useImport(kind);
     const { noun } = IMPORT_KINDS[kind];
     const isSending = uploadPercent !== undefined;
     const changedCount =
@@ -39,7 +39,7 @@ const ImportScreen = ({ navigation, route }) => {
             };
         }
         return {
-            label: document ? "Choose another file" : "Choose a file",
+            label: spreadsheet ? "Choose another file" : "Choose a file",
             icon: "upload",
             variant: error ? "outline" : "primary",
             onPress: withErrorToast(actions.chooseFile),
@@ -48,9 +48,9 @@ const ImportScreen = ({ navigation, route }) => {
 
     return (
         <Screen
-            title={document ? `Import ${noun}s` : "Import"}
+            title={spreadsheet ? `Import ${noun}s` : "Import"}
             header={
-                !document && (
+                !spreadsheet && (
                     <SegmentedControl
                         variant="header"
                         label="What to import"
@@ -63,12 +63,12 @@ const ImportScreen = ({ navigation, route }) => {
             banner={<OfflineBanner message="You're offline. Connect to import." />}
             footer={!isSending && <Button isDisabled={!isOnline} {...getMainAction()} />}
         >
-            {document ? (
+            {spreadsheet ? (
                 <Card variant="list">
                     <ListRow
                         icon="file-text"
                         tone="green"
-                        title={document.name}
+                        title={spreadsheet.name}
                         subtitle={result?.sheetName && `Sheet: ${result.sheetName}`}
                         action={
                             !isSending && (

@@ -4,7 +4,7 @@ import { pickSpreadsheet } from "../../Services/transfer/spreadsheetFiles";
 import { usePlatform } from "../../Stores/PlatformContext";
 
 /**
- * Takes one file of `kind` through its preview and its import. While `document` is set, so is one
+ * Takes one file of `kind` through its preview and its import. While `spreadsheet` is set, so is one
  * of `uploadPercent` (a request is running), `error` (it failed) and `result` (the server's reply).
  */
 const useImport = kind => {
@@ -13,8 +13,8 @@ const useImport = kind => {
     const applyImport = useApplyImport();
     const [state, setState] = useState({});
 
-    const sendFile = async (document, isPreview) => {
-        const request = { document, isPreview };
+    const sendFile = async (spreadsheet, isPreview) => {
+        const request = { spreadsheet, isPreview };
         const onUploadProgress = ({ progress = 0 }) =>
             setState(current =>
                 // axios throttles these events, so the last one can follow the reply.
@@ -27,7 +27,7 @@ const useImport = kind => {
             const send = isPreview ? previewImport : applyImport;
             setState({
                 ...request,
-                result: await send(kind, { file: document.file, onUploadProgress }),
+                result: await send(kind, { file: spreadsheet.file, onUploadProgress }),
             });
         } catch (error) {
             setState({ ...request, error });
@@ -35,17 +35,17 @@ const useImport = kind => {
     };
 
     const chooseFile = async () => {
-        const document = await pickSpreadsheet(platform);
-        if (document) {
-            await sendFile(document, true);
+        const spreadsheet = await pickSpreadsheet(platform);
+        if (spreadsheet) {
+            await sendFile(spreadsheet, true);
         }
     };
 
     return {
         ...state,
         chooseFile,
-        confirmImport: () => sendFile(state.document, false),
-        retryRequest: () => sendFile(state.document, state.isPreview),
+        confirmImport: () => sendFile(state.spreadsheet, false),
+        retryRequest: () => sendFile(state.spreadsheet, state.isPreview),
         clearFile: () => setState({}),
     };
 };

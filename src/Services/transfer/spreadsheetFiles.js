@@ -21,12 +21,12 @@ const IMPORT_FILE = { area: "cache", name: "import", mimeType: "application/octe
  * and the import read the same content even if the original changes in between.
  */
 export const pickSpreadsheet = async ({ documentPicker, fileSystem }) => {
-    const document = await documentPicker.pickDocument(PICKER_MIME_TYPES);
-    if (!document) {
+    const spreadsheet = await documentPicker.pickDocument(PICKER_MIME_TYPES);
+    if (!spreadsheet) {
         return null;
     }
-    await fileSystem.copyFile(document.uri, IMPORT_FILE.area, IMPORT_FILE.name);
-    return { name: document.name, file: IMPORT_FILE };
+    await fileSystem.copyFile(spreadsheet.uri, IMPORT_FILE.area, IMPORT_FILE.name);
+    return { name: spreadsheet.name, file: IMPORT_FILE };
 };
 
 const shareDownload = async ({ api, platform }, { path, stem, format, period = {} }) => {

@@ -1,6 +1,6 @@
-import { createFakePlatform } from "../../../../dev/fakes/createFakePlatform";
-import { SAMPLE_PHOTO_URI } from "../../../../dev/fakes/samplePhoto";
-import { storeCapturedPhoto, storeDraftPhoto } from "../photos";
+import { createFakePlatform } from "../../dev/fakes/createFakePlatform";
+import { SAMPLE_PHOTO_URI } from "../../dev/fakes/samplePhoto";
+import { storeCapturedPhoto, storeDraftPhoto } from "../../src/Services/records/photos";
 
 /** Returns an account whose resizer produces files of `sizesKb`, one size per call. */
 const createAccount = sizesKb => {

@@ -1,6 +1,6 @@
-import { createLocation } from "../../../../dev/fakes/location";
-import { POSITION_TIMEOUT_MS } from "../../../Config/constants";
-import { createPositionSource } from "../positionSource";
+import { createLocation } from "../../dev/fakes/location";
+import { POSITION_TIMEOUT_MS } from "../../src/Config/constants";
+import { createPositionSource } from "../../src/Services/tracking/positionSource";
 
 let location, positionSource;
 

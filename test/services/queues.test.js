@@ -1,9 +1,9 @@
-import { createFakePlatform } from "../../../../dev/fakes/createFakePlatform";
-import { ApiError, NetworkError } from "../../../Api/errors";
-import { MINUTE_MS } from "../../../Config/constants";
-import { createJsonStorage } from "../../storage/jsonStorage";
-import { openPingQueue } from "../pingQueue";
-import { openUploadQueue } from "../uploadQueue";
+import { createFakePlatform } from "../../dev/fakes/createFakePlatform";
+import { ApiError, NetworkError } from "../../src/Api/errors";
+import { MINUTE_MS } from "../../src/Config/constants";
+import { createJsonStorage } from "../../src/Services/storage/jsonStorage";
+import { openPingQueue } from "../../src/Services/uploads/pingQueue";
+import { openUploadQueue } from "../../src/Services/uploads/uploadQueue";
 
 let api, fileSystem, keyValueStorage, storage;
 
