@@ -29,6 +29,9 @@ const TrendChart = ({ trend, today }) => {
     const days = trend
         .filter(({ date }) => date <= today)
         .map(({ date, orderValue }) => ({ date, orderValue: parseMoney(orderValue) }));
+    if (days.length === 0) {
+        return null;
+    }
     const selectedDay = days.find(({ date }) => date === tappedDate) ?? days.at(-1);
     const describeDay = ({ date, orderValue }) =>
         joinDetails(date === today ? "Today" : formatDate(date), formatRoundedMoney(orderValue));
