@@ -16,7 +16,7 @@ from beatbook.competitors.models import CompetitorRecord
 from beatbook.feedback.models import Feedback
 from beatbook.leave.models import LeaveRequest
 from beatbook.leave.queries import build_leave_filter
-from beatbook.orders.models import Order
+from beatbook.orders.models import ORDER_SORT_KEY, Order
 from beatbook.promotions.models import Promotion
 from beatbook.reports.models import DayReport
 from beatbook.tracking.distance import TrackPoint, is_future_dated, select_route_points
@@ -78,9 +78,9 @@ def compute_duration_minutes(duty_sessions: Sequence[DutySession], now: dt.datet
 
 
 def load_attendance(session: Session, user: User, date: dt.date) -> AttendanceRead:
-    def load_records(model: type[RecordT], sort_key: SQLColumnExpression[Any]) -> list[RecordT]:
+    def load_records(model: type[RecordT], *sort_key: SQLColumnExpression[Any]) -> list[RecordT]:
         statement = select(model).where(model.user_id == user.id, model.date == date)
-        return list(session.scalars(statement.order_by(sort_key, model.id)))
+        return list(session.scalars(statement.order_by(*sort_key, model.id)))
 
     now = get_current_time()
     refresh_distances(session, (DutySession.user_id == user.id) & (DutySession.date == date))
@@ -107,7 +107,7 @@ def load_attendance(session: Session, user: User, date: dt.date) -> AttendanceRe
                 for gap in find_gaps(tracked.duty_session, tracked.ping_times, now)
             ],
             "visits": _describe_visits(visits, tracked_sessions),
-            "orders": load_records(Order, Order.placed_at),
+            "orders": load_records(Order, *ORDER_SORT_KEY),
             "feedback": load_records(Feedback, Feedback.created_at),
             "competitor_records": load_records(CompetitorRecord, CompetitorRecord.created_at),
             "promotions": load_records(Promotion, Promotion.created_at),

@@ -38,10 +38,10 @@ class Order(OwnedRecord):
 
     __tablename__ = "orders"
     __table_args__ = (
-        Index(None, "user_id", "date", "placed_at", "id"),
-        Index(None, "customer_id", "date", "placed_at", "id"),
-        Index(None, "customer_id", "user_id", "date", "placed_at", "id"),
-        Index(None, "date", "placed_at", "id"),
+        Index(None, "user_id", "date", "placed_at", "number"),
+        Index(None, "customer_id", "date", "placed_at", "number"),
+        Index(None, "customer_id", "user_id", "date", "placed_at", "number"),
+        Index(None, "date", "placed_at", "number"),
         Index(None, "received_at"),
         Index(
             None,
@@ -72,4 +72,5 @@ class Order(OwnedRecord):
 
 
 IS_ORDER_PLACED = Order.status == OrderStatus.PLACED
-ORDER_SORT_KEY = (Order.date, Order.placed_at, Order.id)
+# A phone uploads first in, first out, so `number` breaks a `placed_at` tie in capture order.
+ORDER_SORT_KEY = (Order.date, Order.placed_at, Order.number)
