@@ -5,7 +5,7 @@ from alembic import op
 revision = "0004"
 down_revision = "0003"
 
-FILTER_COLUMNS = ([], ["user_id"], ["customer_id"], ["customer_id", "user_id"])
+FILTER_COLUMNS: list[list[str]] = [[], ["user_id"], ["customer_id"], ["customer_id", "user_id"]]
 
 
 def upgrade() -> None:
