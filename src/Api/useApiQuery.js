@@ -1,14 +1,20 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useInfiniteQuery, useQuery, useQueryClient } from "@tanstack/react-query";
-import { useEffect, useEffectEvent } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useAccount } from "../Stores/ServicesContext";
 import { useIsOnline } from "../Stores/useSyncStatus";
 
-/** Refetches a query that failed for lack of a connection as soon as the server answers again. */
+/**
+ * Refetches a query that failed for lack of a connection as soon as the server answers again.
+ * Returns `query`, with its error retained during that refetch: an intermittent connection would
+ * otherwise alternate between the skeleton and the error's Retry button.
+ */
 const useRefetchOnReconnect = query => {
     const isOnline = useIsOnline();
+    const [failure, setFailure] = useState(null);
     const refetchIfFailed = useEffectEvent(() => {
         if (query.error?.code === "network_error" && !query.isFetching) {
+            setFailure({ error: query.error, errorUpdatedAt: query.errorUpdatedAt });
             query.refetch();
         }
     });
@@ -17,6 +23,9 @@ const useRefetchOnReconnect = query => {
             refetchIfFailed();
         }
     }, [isOnline]);
+
+    const isRefetchingFailure = query.isPending && query.errorUpdatedAt === failure?.errorUpdatedAt;
+    return isRefetchingFailure ? { ...query, error: failure.error } : query;
 };
 
 /** Reads `GET path` under the key `[path, params]`, and again whenever its screen regains focus. */
@@ -28,8 +37,7 @@ export const useApiQuery = (path, params = {}, options = {}) => {
         subscribed: useIsFocused(),
         ...options,
     });
-    useRefetchOnReconnect(query);
-    return query;
+    return useRefetchOnReconnect(query);
 };
 
 const flattenPages = ({ pages }) => pages.flatMap(page => page.items);
@@ -46,13 +54,12 @@ export const usePagedQuery = (path, params = {}, options = {}) => {
         subscribed: useIsFocused(),
         ...options,
     });
-    useRefetchOnReconnect(query);
     const loadMore = () => {
         if (query.hasNextPage && !query.isFetching) {
             query.fetchNextPage();
         }
     };
-    return { ...query, loadMore };
+    return { ...useRefetchOnReconnect(query), loadMore };
 };
 
 /**

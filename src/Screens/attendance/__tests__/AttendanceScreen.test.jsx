@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { startVisit } from "../../../../test/helpers/fieldActions";
 import { renderApp } from "../../../../test/helpers/renderApp";
 import { addDays, getToday } from "../../../Domain/dates";
@@ -25,4 +25,19 @@ test("offline, a member's day never shows the head's own records", async () => {
     });
 
     expect(await screen.findByText("Couldn't load this")).toBeOnTheScreen();
+});
+
+test("the error stays on screen while a returning connection refetches the day", async () => {
+    const { account, stubApi } = await renderApp({
+        route: "Attendance",
+        params: { date: addDays(getToday(), -8) },
+    });
+    await screen.findByText("Couldn't load this");
+    const replyNever = jest.fn(() => new Promise(() => {}));
+    stubApi.routes["GET /attendance"] = replyNever;
+
+    await act(() => account.api.fetchHealth());
+    await waitFor(() => expect(replyNever).toHaveBeenCalled());
+
+    expect(screen.getByRole("button", { name: "Retry" })).toBeOnTheScreen();
 });
