@@ -28,8 +28,14 @@ export const createConnectivity = (isInitiallyConnected = true) => {
 export const createBackgroundTask = () => {
     const task = {
         isRunning: false,
-        start: async () => {
+        notification: null,
+        start: async notification => {
+            task.notification = task.isRunning ? task.notification : notification;
             task.isRunning = true;
+        },
+        replaceNotification: async notification => {
+            task.notification = notification;
+            return task.isRunning;
         },
         stop: async () => {
             task.isRunning = false;
@@ -53,7 +59,18 @@ export const createBattery = () => {
 
 export const createNotifications = () => {
     const shown = [];
-    return { shown, showNotification: createRecorder(shown) };
+    const scheduled = new Map();
+    return {
+        shown,
+        scheduled,
+        showNotification: createRecorder(shown),
+        scheduleNotification: async (content, timestamp) => {
+            scheduled.set(content.id, { ...content, timestamp });
+        },
+        cancelNotification: async id => {
+            scheduled.delete(id);
+        },
+    };
 };
 
 export const createShareSheet = () => {

@@ -1,5 +1,6 @@
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
 
 export const PING_INTERVAL_MS = 2 * MINUTE_MS;
 export const PING_DISTANCE_M = 100;

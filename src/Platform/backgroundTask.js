@@ -7,7 +7,7 @@ const TASK_NAME = "DutyTracking";
 const SERVICE_START_TIMEOUT_MS = 15_000;
 
 /**
- * Keeps JavaScript running during duty. On Android that takes a foreground service, which lives as
+ * Keeps JavaScript running in the background. On Android that takes a foreground service, which lives as
  * long as its headless task is pending. On iOS, location updates keep the process running.
  */
 export const createBackgroundTask = () => {
@@ -58,6 +58,21 @@ export const createBackgroundTask = () => {
                 isStarted = false;
                 throw error;
             }
+        },
+
+        /**
+         * Resolves with whether a running service now shows the new text. The library cannot update
+         * a redelivered service, and without any service it would post an undismissable notification.
+         */
+        async replaceNotification({ title, description }) {
+            const canReplace = isServiceRunning && BackgroundService.isRunning();
+            if (canReplace) {
+                await BackgroundService.updateNotification({
+                    taskTitle: title,
+                    taskDesc: description,
+                });
+            }
+            return canReplace;
         },
 
         async stop() {

@@ -23,8 +23,9 @@ export const createScheduler = account => {
         if (performance.now() >= nextCheckTime) {
             nextCheckTime = performance.now() + CHECK_INTERVAL_MS / 2;
             tracker.updateTracking();
-            // The draft stays after a storage failure, so the next check tries again.
+            // A draft stays after a storage failure, so the next check tries again.
             account.visits.queueInterruptedDiscussion().catch(() => {});
+            account.orders.closeEndedCart().catch(() => {});
         }
     };
 
@@ -41,10 +42,18 @@ export const createScheduler = account => {
         await sync.synchronize();
     };
 
-    const synchronizeAcknowledgedWrites = () => {
+    /** Called when the queue of writes has nothing more that it can send. */
+    const finishUploadRun = () => {
+        if (!isRunning()) {
+            return;
+        }
         const hasAcknowledgedWrites = account.uploadQueue.getAcknowledgedEntries().length > 0;
-        if (isRunning() && hasAcknowledgedWrites && connectionStore.getState().isOnline) {
+        if (hasAcknowledgedWrites && connectionStore.getState().isOnline) {
             sync.synchronize();
+        }
+        // Off duty, the system may suspend the app before the next periodic check.
+        if (account.getActiveSession() === null) {
+            tracker.updateTracking();
         }
     };
 
@@ -77,5 +86,5 @@ export const createScheduler = account => {
         await sync.waitUntilIdle();
     };
 
-    return { start, stop, refresh, sendUploads, runDueWork, synchronizeAcknowledgedWrites };
+    return { start, stop, refresh, sendUploads, runDueWork, finishUploadRun };
 };

@@ -1,4 +1,6 @@
 import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
+import { selectUnplacedCarts } from "../Services/field/unplacedCarts";
 import { useAccount } from "./ServicesContext";
 
 /** Returns `selector(cart)`, and renders again only when that value changes. */
@@ -11,3 +13,6 @@ export const useCartLines = () => useCart(({ lines }) => lines);
 
 export const useCartLine = itemId =>
     useCart(({ lines }) => lines.find(line => line.itemId === itemId));
+
+export const useUnplacedCarts = () =>
+    useStore(useAccount().drafts.store, useShallow(selectUnplacedCarts));

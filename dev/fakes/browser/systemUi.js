@@ -1,4 +1,5 @@
 import { createStore } from "zustand/vanilla";
+import { createNotifications } from "../device";
 import { PERMISSION_NAMES } from "../permissions";
 import { deviceSettings, setPermissionStatus, simulateAppResume } from "./deviceSettings";
 
@@ -46,12 +47,12 @@ export const browserPermissions = {
 };
 
 export const createBrowserNotifications = () => {
-    const shown = [];
+    const notifications = createNotifications();
     let timer;
     return {
-        shown,
+        ...notifications,
         showNotification: async notification => {
-            shown.push(notification);
+            await notifications.showNotification(notification);
             systemUiStore.setState({ notification });
             clearTimeout(timer);
             timer = setTimeout(

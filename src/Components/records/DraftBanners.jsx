@@ -1,10 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { useRecordsById } from "../../Stores/useRecords";
 import Banner from "../Banner";
+import useUnfinishedDrafts from "./useUnfinishedDrafts";
 
-/** Offers to continue each of `drafts`, which belong to the form of `type`. */
-const DraftBanners = ({ type, drafts }) => {
+/** Offers to continue each unfinished draft of the form of `type`. */
+const DraftBanners = ({ type, title }) => {
     const navigation = useNavigation();
+    const drafts = useUnfinishedDrafts(type.kind);
     const customersById = useRecordsById("customers");
 
     return drafts.map(({ recordId, customerId, values }) => {
@@ -13,7 +15,7 @@ const DraftBanners = ({ type, drafts }) => {
             <Banner
                 key={recordId}
                 icon="edit-3"
-                title="Unfinished draft"
+                title={title}
                 message={customer?.name ?? "Saved on this phone"}
                 action={{
                     label: "Continue",

@@ -1,11 +1,8 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useCallback, useState } from "react";
-import { useStore } from "zustand";
-import { useShallow } from "zustand/react/shallow";
 import { useOwnFieldRecords } from "../../Api/fieldRecords";
 import { WRITE_KINDS } from "../../Api/writes";
 import { formatCount } from "../../Config/formatters";
-import { isUnfinishedDraft } from "../../Services/records/fieldRecords";
 import { useAccount } from "../../Stores/ServicesContext";
 import { useSearch } from "../../Stores/useSearch";
 import Button from "../Button";
@@ -21,24 +18,11 @@ import SectionTitle from "../SectionTitle";
 import DraftBanners from "./DraftBanners";
 import RecordRow from "./RecordRow";
 
-/** Returns none while a form covers the list, which then does not render on each keystroke. */
-const useUnfinishedDrafts = kind => {
-    const account = useAccount();
-    const isFocused = useIsFocused();
-    const isListed = draft =>
-        isFocused && draft?.kind === kind && isUnfinishedDraft(account, draft);
-    return useStore(
-        account.drafts.store,
-        useShallow(drafts => Object.values(drafts).filter(isListed)),
-    );
-};
-
 /** Lists the user's records of `type`, the queued ones included. */
 const RecordListFrame = ({ type, canCreate = true, isAuthorShown = false }) => {
     const navigation = useNavigation();
     const { scheduler } = useAccount();
     const { records, historyQuery } = useOwnFieldRecords(type.kind);
-    const drafts = useUnfinishedDrafts(type.kind);
     const [searchText, setSearchText] = useState("");
     const getSearchText = useCallback(
         record => Object.values(type.summarizeRecord(record)).join(" "),
@@ -49,7 +33,7 @@ const RecordListFrame = ({ type, canCreate = true, isAuthorShown = false }) => {
 
     const listHeader = (
         <>
-            <DraftBanners type={type} drafts={drafts} />
+            <DraftBanners type={type} title="Unfinished draft" />
             {matches.length > 0 && (
                 <SectionTitle title={countPrefix + formatCount(matches.length, "record")} />
             )}

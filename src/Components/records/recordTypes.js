@@ -87,4 +87,6 @@ export const COACHING_CALL = {
     }),
 };
 
+export const RECORD_TYPES = [FEEDBACK, COMPETITOR_RECORD, PROMOTION, COACHING_CALL];
+
 export const getAuthorName = record => record.userName ?? record.headName;

@@ -1,4 +1,5 @@
 import { AppRegistry, NativeModules, Platform } from "react-native";
+import BackgroundService from "react-native-background-actions";
 import { createBackgroundTask } from "../backgroundTask";
 
 // Only the native module is replaced, so these tests also run the library's patched JavaScript.
@@ -6,6 +7,7 @@ jest.mock("react-native-background-actions", () => {
     require("react-native").NativeModules.RNBackgroundActions = {
         start: jest.fn(async () => {}),
         stop: jest.fn(async () => {}),
+        updateNotification: jest.fn(async () => {}),
         addListener: jest.fn(),
         removeListeners: jest.fn(),
     };
@@ -13,6 +15,7 @@ jest.mock("react-native-background-actions", () => {
 });
 
 const NOTIFICATION = { title: "On duty", description: "Recording your route" };
+const NEW_NOTIFICATION = { title: "Sending", description: "Your day has ended" };
 const nativeModule = NativeModules.RNBackgroundActions;
 const registerTask = jest.spyOn(AppRegistry, "registerHeadlessTask").mockImplementation(() => {});
 
@@ -99,7 +102,36 @@ test("a started task stays pending", async () => {
     expect(await runService()).not.toHaveBeenCalled();
 });
 
+test("replaceNotification changes the text of a running Android service", async () => {
+    const backgroundTask = createRegisteredTask();
+    await backgroundTask.start(NOTIFICATION);
+    await runService();
+
+    await backgroundTask.replaceNotification(NEW_NOTIFICATION);
+
+    const titles = nativeModule.updateNotification.mock.calls.map(([{ taskTitle }]) => taskTitle);
+    expect(titles).toEqual(Platform.select({ android: ["Sending"], ios: [] }));
+});
+
+test("replaceNotification posts nothing when no service has started", async () => {
+    const backgroundTask = createRegisteredTask();
+    await backgroundTask.start(NOTIFICATION);
+
+    expect(await backgroundTask.replaceNotification(NEW_NOTIFICATION)).toBe(false);
+    expect(nativeModule.updateNotification).not.toHaveBeenCalled();
+});
+
 describe("after process death", () => {
+    // A new process has no record of the library's earlier start().
+    beforeEach(() => BackgroundService.stop());
+
+    test("replaceNotification reports that it cannot update the redelivered service", async () => {
+        const backgroundTask = createRegisteredTask({ isTracking: true });
+        await runService();
+
+        expect(await backgroundTask.replaceNotification(NEW_NOTIFICATION)).toBe(false);
+    });
+
     test("the task ends at once when duty is over", async () => {
         createRegisteredTask({ isTracking: false });
 

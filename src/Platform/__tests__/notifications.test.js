@@ -1,4 +1,4 @@
-import notifee from "@notifee/react-native";
+import notifee, { TriggerType } from "@notifee/react-native";
 import { notifications } from "../notifications";
 
 jest.mock("@notifee/react-native", () => require("@notifee/react-native/jest-mock"));
@@ -21,4 +21,19 @@ test("an Android notification has the app's icon and opens the app", async () =>
         smallIcon: "ic_notification",
         pressAction: { id: "default" },
     });
+});
+
+test("scheduleNotification uses a timestamp trigger without AlarmManager", async () => {
+    await notifications.scheduleNotification(NOTIFICATION, 1_900_000_000_000);
+
+    expect(notifee.createTriggerNotification).toHaveBeenCalledWith(
+        expect.objectContaining(NOTIFICATION),
+        { type: TriggerType.TIMESTAMP, timestamp: 1_900_000_000_000 },
+    );
+});
+
+test("cancelNotification cancels by ID", async () => {
+    await notifications.cancelNotification("leave-1");
+
+    expect(notifee.cancelNotification).toHaveBeenCalledWith("leave-1");
 });

@@ -1,9 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import Banner from "../../Components/Banner";
 import OfflineBanner from "../../Components/OfflineBanner";
+import DraftBanners from "../../Components/records/DraftBanners";
+import { RECORD_TYPES } from "../../Components/records/recordTypes";
+import { useUnplacedCarts } from "../../Stores/useCart";
 import { useTrackerState } from "../../Stores/useDuty";
 import { useProfile } from "../../Stores/useRecords";
 import { useUploadCounts } from "../../Stores/useSyncStatus";
+import UnplacedCartNotice from "./UnplacedCartNotice";
 
 /** Whatever needs the user's action, each with a link to the screen that resolves it. */
 const HomeNotices = () => {
@@ -11,6 +15,7 @@ const HomeNotices = () => {
     const { user } = useProfile();
     const { isLocationOff, error: trackingError } = useTrackerState();
     const { hasFailedUploads } = useUploadCounts();
+    const unplacedCarts = useUnplacedCarts();
     const createAction = (label, route) => ({ label, onPress: () => navigation.navigate(route) });
 
     return (
@@ -29,6 +34,16 @@ const HomeNotices = () => {
                     action={createAction("Fix", "TrackingStatus")}
                 />
             )}
+            {unplacedCarts.map(cart => (
+                <UnplacedCartNotice key={cart.customerId} cart={cart} />
+            ))}
+            {RECORD_TYPES.map(type => (
+                <DraftBanners
+                    key={type.kind}
+                    type={type}
+                    title={`Unfinished ${type.title.toLowerCase()}`}
+                />
+            ))}
             <OfflineBanner variant="inline" />
             {user.mustChangePassword && (
                 <Banner

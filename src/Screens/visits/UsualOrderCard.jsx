@@ -1,24 +1,32 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
-import { StyleSheet, View } from "react-native";
-import AppText from "../../Components/AppText";
 import Button from "../../Components/Button";
 import Card from "../../Components/Card";
+import LineSummary from "../../Components/orders/LineSummary";
 import useErrorToast from "../../Components/useErrorToast";
-import { formatCount, formatNumber, formatRoundedMoney } from "../../Config/formatters";
-import { spacing } from "../../Config/theme";
+import { formatDate, formatRoundedMoney } from "../../Config/formatters";
 import { computeCartTotal, createLines } from "../../Domain/cart";
 import { getUsualOrder, USUAL_ORDER_SAMPLE_SIZE } from "../../Domain/suggestions";
+import { getUnplacedCartKey } from "../../Services/field/unplacedCarts";
 import { useAccount } from "../../Stores/ServicesContext";
 import { useEarlierOrders } from "../../Stores/useCustomerHistory";
+import { useDraft } from "../../Stores/useDraft";
 import { useRecordsById } from "../../Stores/useRecords";
 
 const MAX_LISTED_LINE_COUNT = 5;
 
-/** Prefers the order that the user chose to repeat, then the usual items, then the last order. */
-const selectSuggestion = (earlierOrders, repeatedLines) => {
+/** Returns the first of these: the order to repeat, an unplaced cart, the usual items, the last order. */
+const selectSuggestion = ({ repeatedLines, unplacedCart, earlierOrders }) => {
     if (repeatedLines) {
         return { title: "Order again", label: "Add these items", quantities: repeatedLines };
+    }
+    if (unplacedCart) {
+        return {
+            title: "Cart not ordered",
+            caption: formatDate(unplacedCart.date),
+            label: "Add these items",
+            quantities: unplacedCart.lines,
+        };
     }
     const usualQuantities = getUsualOrder(earlierOrders);
     if (usualQuantities.length === 0) {
@@ -42,10 +50,11 @@ const UsualOrderCard = ({ visit, repeatedLines }) => {
     const navigation = useNavigation();
     const withErrorToast = useErrorToast();
     const earlierOrders = useEarlierOrders(visit);
+    const unplacedCart = useDraft(getUnplacedCartKey(visit.customerId));
     const itemsById = useRecordsById("items");
     const { title, caption, label, quantities } = useMemo(
-        () => selectSuggestion(earlierOrders, repeatedLines),
-        [earlierOrders, repeatedLines],
+        () => selectSuggestion({ repeatedLines, unplacedCart, earlierOrders }),
+        [repeatedLines, unplacedCart, earlierOrders],
     );
     const lines = createLines(quantities, itemsById);
     if (lines.length === 0) {
@@ -59,19 +68,7 @@ const UsualOrderCard = ({ visit, repeatedLines }) => {
 
     return (
         <Card title={title} trailing={caption}>
-            <View style={styles.lines}>
-                {lines.slice(0, MAX_LISTED_LINE_COUNT).map(({ itemId, itemName, qty }) => (
-                    <View key={itemId} style={styles.line}>
-                        <AppText style={styles.name}>{itemName}</AppText>
-                        <AppText variant="bodyStrong">× {formatNumber(qty)}</AppText>
-                    </View>
-                ))}
-                {lines.length > MAX_LISTED_LINE_COUNT && (
-                    <AppText variant="caption" color="textSecondary">
-                        and {formatCount(lines.length - MAX_LISTED_LINE_COUNT, "more item")}
-                    </AppText>
-                )}
-            </View>
+            <LineSummary lines={lines} limit={MAX_LISTED_LINE_COUNT} />
             <Button
                 icon="repeat"
                 label={`${label} · ${formatRoundedMoney(computeCartTotal(lines))}`}
@@ -80,11 +77,5 @@ const UsualOrderCard = ({ visit, repeatedLines }) => {
         </Card>
     );
 };
-
-const styles = StyleSheet.create({
-    lines: { gap: spacing.sm },
-    line: { flexDirection: "row", gap: spacing.md },
-    name: { flex: 1 },
-});
 
 export default UsualOrderCard;

@@ -2,6 +2,7 @@ import { QueryClient } from "@tanstack/react-query";
 import { createStore } from "zustand/vanilla";
 import { createApiClient } from "../../Api/client";
 import { configureFormats } from "../../Config/formatters";
+import { createBackgroundWork } from "../backgroundWork";
 import { createDuty, findActiveSession } from "../field/duty";
 import { createOrders } from "../field/orders";
 import { createVisits } from "../field/visits";
@@ -44,7 +45,7 @@ export const openAccount = async ({ platform, profile, accessToken, onAccessRevo
         api,
         fileSystem: platform.fileSystem,
         onAcknowledged: () => pingQueue.sendDueEntries(),
-        onIdle: () => scheduler.synchronizeAcknowledgedWrites(),
+        onIdle: () => scheduler.finishUploadRun(),
     });
     const pingQueue = await openPingQueue({
         storage: storage.pings,
@@ -61,6 +62,7 @@ export const openAccount = async ({ platform, profile, accessToken, onAccessRevo
     account.sync = createSync(account);
     account.getActiveSession = () => findActiveSession(account);
     account.positionSource = createPositionSource(platform.location);
+    account.backgroundWork = createBackgroundWork(account);
     account.tracker = createTracker({ ...account, onPosition: () => scheduler.runDueWork() });
     account.visits = createVisits(account);
     account.orders = createOrders({ ...account, getOpenVisit: account.visits.getOpenVisit });

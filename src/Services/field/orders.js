@@ -9,6 +9,7 @@ import {
 } from "../../Domain/cart";
 import { getNowIso, toDate } from "../../Domain/dates";
 import { toDecimalString } from "../../Domain/money";
+import { getUnplacedCartKey, isInterrupted } from "./unplacedCarts";
 
 const CART_KEY = "cart";
 const EMPTY_CART = { lines: [], remarks: "" };
@@ -36,13 +37,13 @@ const createOrderWrite = ({ clientId, lines, remarks }, visit) => {
 
 /** Keeps the open visit's cart, a draft `{clientId, visitId, lines, remarks}`, and places it. */
 export const createOrders = ({ records, drafts, uploadQueue, getOpenVisit }) => {
+    const isPlaced = cart => records.getAll("orders").some(({ id }) => id === cart.clientId);
+
     /** A draft of another visit, or one whose `clientId` is already an order, counts as empty. */
     const getCart = () => {
         const cart = drafts.get(CART_KEY);
         const isCurrent =
-            cart !== undefined &&
-            cart.visitId === getOpenVisit()?.id &&
-            !records.getAll("orders").some(({ id }) => id === cart.clientId);
+            cart !== undefined && cart.visitId === getOpenVisit()?.id && !isPlaced(cart);
         return isCurrent ? cart : EMPTY_CART;
     };
 
@@ -72,6 +73,26 @@ export const createOrders = ({ records, drafts, uploadQueue, getOpenVisit }) => 
 
     const clearCart = () => drafts.remove(CART_KEY);
 
+    const discardUnplacedCart = customerId => drafts.remove(getUnplacedCartKey(customerId));
+
+    /** Removes the cart of a visit that has ended, and keeps its lines if it was interrupted. */
+    const closeEndedCart = async () => {
+        const cart = drafts.get(CART_KEY);
+        const visit = records.getAll("visits").find(({ id }) => id === cart?.visitId);
+        if (visit === undefined || visit.id === getOpenVisit()?.id) {
+            return;
+        }
+        if (isInterrupted(visit) && cart.lines.length > 0 && !isPlaced(cart)) {
+            const { customerId, customerName, date } = visit;
+            const unplacedCart = { customerId, customerName, date, lines: cart.lines };
+            await drafts.save(getUnplacedCartKey(customerId), unplacedCart);
+        }
+        // The user may have begun the next visit's cart during the write.
+        if (drafts.get(CART_KEY) === cart) {
+            await clearCart();
+        }
+    };
+
     /** Resolves with the order's ID once the order is stored in the upload queue. */
     const placeOrder = async () => {
         const visit = requireOpenVisit();
@@ -80,8 +101,8 @@ export const createOrders = ({ records, drafts, uploadQueue, getOpenVisit }) => 
             throw new AppError("cart_empty", `visit_id=${visit.id} has no cart lines`);
         }
         await uploadQueue.enqueue(createOrderWrite(cart, visit));
-        // The order is safe, and `getCart` ignores its draft if this removal fails.
-        await clearCart().catch(() => {});
+        // The order is safe, and `getCart` ignores its draft if the removal fails.
+        await Promise.allSettled([clearCart(), discardUnplacedCart(visit.customerId)]);
         return cart.clientId;
     };
 
@@ -104,5 +125,7 @@ export const createOrders = ({ records, drafts, uploadQueue, getOpenVisit }) => 
         setLines,
         placeOrder,
         cancelOrder,
+        closeEndedCart,
+        discardUnplacedCart,
     };
 };

@@ -4,11 +4,6 @@ import { getNowIso } from "../../Domain/dates";
 import { shouldRecordPing } from "../../Domain/pingSampling";
 import { createSerialExecutor } from "../storage/serialExecutor";
 
-const DUTY_NOTIFICATION = {
-    title: "You're on duty",
-    description: "Your location is shared with your head until you end your day.",
-};
-
 const IDLE_STATE = { session: null, lastPing: null, isLocationOff: false, error: null };
 
 /**
@@ -18,13 +13,14 @@ const IDLE_STATE = { session: null, lastPing: null, isLocationOff: false, error:
  */
 export const createTracker = ({
     platform,
+    backgroundWork,
     positionSource,
     uploadQueue,
     pingQueue,
     getActiveSession,
     onPosition,
 }) => {
-    const { backgroundTask, battery, location, permissions } = platform;
+    const { battery, location, permissions } = platform;
     const store = createStore(() => IDLE_STATE);
     const runSerially = createSerialExecutor();
     let unsubscribe = null;
@@ -66,7 +62,7 @@ export const createTracker = ({
 
     const startWatching = async () => {
         unsubscribe ??= positionSource.subscribe(positionListener, { shouldReplaceWatcher: true });
-        await backgroundTask.start(DUTY_NOTIFICATION);
+        await backgroundWork.startDutyTask();
     };
 
     const stopWatching = () => {
@@ -89,10 +85,11 @@ export const createTracker = ({
         const trackedSession = store.getState().session;
         if (trackedSession !== null && trackedSession.id !== session?.id) {
             stopWatching();
-            await backgroundTask.stop();
+            await backgroundWork.endDutyTask(trackedSession);
             store.setState(IDLE_STATE);
         }
         if (session === null) {
+            await (isStopped ? backgroundWork.stop() : backgroundWork.checkUploads());
             return;
         }
         store.setState({ session });

@@ -5,6 +5,7 @@ import { renderApp } from "../../../../test/helpers/renderApp";
 import { replyWithError } from "../../../../test/helpers/stubApi";
 import { pressButton } from "../../../../test/helpers/userActions";
 import { getToday, toMonth } from "../../../Domain/dates";
+import { getDraftKey } from "../../../Services/records/fieldRecords";
 
 test("a failed first sync shows Retry instead of zeros", async () => {
     await renderApp({ routes: { "GET /sync": replyWithError(500, "internal_error") } });
@@ -51,4 +52,21 @@ test("an issued password prompts the user to choose their own", async () => {
     await renderApp({ user: { mustChangePassword: true } });
 
     expect(await screen.findByText(/Choose your own/)).toBeOnTheScreen();
+});
+
+test("an unfinished form is announced, and Continue restores it", async () => {
+    const values = {
+        customerId: null,
+        itemId: null,
+        kind: "FEEDBACK",
+        text: "Torn",
+        photoUrls: [],
+    };
+    const draft = { kind: "feedback", recordId: "feedback-1", values };
+    await renderApp({ prepare: account => account.drafts.save(getDraftKey(draft), draft) });
+
+    await screen.findByText("Unfinished product feedback");
+    await pressButton("Continue");
+
+    expect(await screen.findByDisplayValue("Torn")).toBeOnTheScreen();
 });
