@@ -1,5 +1,6 @@
 """What differs between the kinds of import."""
 
+import unicodedata
 from abc import ABC, abstractmethod
 from collections.abc import Collection, Mapping, Sequence
 from typing import Any, ClassVar
@@ -36,15 +37,22 @@ class Importer(ABC):
         """Returns the attributes of `model` that store `changes`. A new `record` is empty."""
 
 
+def _is_same_value(value: object, stored_value: object, is_group: bool) -> bool:
+    if value == stored_value:
+        return True
+    if not (isinstance(value, str) and isinstance(stored_value, str)):
+        return False
+    if is_group:
+        return normalize_name(value) == normalize_name(stored_value)
+    return unicodedata.normalize("NFC", value) == unicodedata.normalize("NFC", stored_value)
+
+
 def find_differences(
     record: Values, values: Values, group_columns: Collection[str]
 ) -> dict[str, Any]:
-    """Compares exactly, except that `group_columns` are compared by `normalize_name`."""
+    """Compares `group_columns` by `normalize_name`, and other text by canonical equivalence."""
     return {
         column: value
         for column, value in values.items()
-        if value != record[column]
-        and not (
-            column in group_columns and normalize_name(value) == normalize_name(record[column])
-        )
+        if not _is_same_value(value, record[column], column in group_columns)
     }

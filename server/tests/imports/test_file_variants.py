@@ -1,6 +1,7 @@
 import datetime as dt
 import io
 import zipfile
+from pathlib import Path
 
 import pytest
 import xlsxwriter
@@ -32,6 +33,7 @@ VARIANTS = {
         {"Notes": [["Read me"]], "Empty": [], "Data": [HEADER, ROW]}
     ),
     "xlsx with zero-padded numbers": build_workbook({"Data": [HEADER, [7, *ROW[1:]]]}, {0: "000"}),
+    "xls saved by LibreOffice": Path(__file__).with_name("customers.xls").read_bytes(),
 }
 
 

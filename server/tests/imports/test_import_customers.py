@@ -41,6 +41,14 @@ def test_import_creates_only_the_missing_territories(admin_client, territory):
     assert territories == ["North", "Old  Town", "Old  Town"]
 
 
+def test_decomposed_accents_are_not_a_change(admin_client):
+    import_rows(admin_client, "1,Caf\u00e9,Dealer,North\n")
+
+    result = import_rows(admin_client, "1,Cafe\u0301,Dealer,North\n")
+
+    assert get_counts(result) == (0, 0, 1)
+
+
 def test_import_updates_by_code_in_any_case_and_keeps_absent_columns(
     admin_client, session, territory
 ):
