@@ -8,6 +8,7 @@ import beatbook.competitors.models
 import beatbook.customers.models
 import beatbook.feedback.models
 import beatbook.leave.models
+import beatbook.mail.models
 import beatbook.media.models
 import beatbook.orders.models
 import beatbook.plans.models

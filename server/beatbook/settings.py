@@ -5,7 +5,15 @@ from pathlib import Path
 from typing import Literal
 from zoneinfo import ZoneInfo
 
-from pydantic import Field, PositiveInt, SecretStr, ValidationError
+from pydantic import (
+    EmailStr,
+    Field,
+    PositiveInt,
+    SecretStr,
+    ValidationError,
+    ValidationInfo,
+    field_validator,
+)
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_JWT_SECRET_LENGTH = 32
@@ -40,7 +48,14 @@ class Settings(PoolSettings):
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
-    smtp_from: str | None = None
+    smtp_from: EmailStr | None = None
+
+    @field_validator("smtp_from")
+    @classmethod
+    def check_sender(cls, address: str | None, info: ValidationInfo) -> str | None:
+        if address is None and info.data.get("smtp_host"):
+            raise ValueError("required when SMTP_HOST is set")
+        return address
 
 
 @cache

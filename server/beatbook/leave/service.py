@@ -91,5 +91,5 @@ def decide_leave(
     leave.approver_id = caller.id
     leave.decided_at = get_current_time()
     session.flush()
-    schedule_decision_mail(tasks, session.get_one(User, leave.user_id), leave)
+    schedule_decision_mail(session, tasks, session.get_one(User, leave.user_id), leave)
     return leave

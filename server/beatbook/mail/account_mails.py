@@ -3,8 +3,9 @@
 from enum import Enum, auto
 
 from fastapi import BackgroundTasks
+from sqlalchemy.orm import Session
 
-from beatbook.mail.sender import schedule_mail
+from beatbook.mail.outbox import schedule_mail
 from beatbook.users.models import User
 
 
@@ -33,6 +34,8 @@ _SUBJECT_AND_TEXT = {
 }
 
 
-def schedule_account_mail(tasks: BackgroundTasks, user: User, event: AccountEvent) -> None:
+def schedule_account_mail(
+    session: Session, tasks: BackgroundTasks, user: User, event: AccountEvent
+) -> None:
     subject, text = _SUBJECT_AND_TEXT[event]
-    schedule_mail(tasks, user, subject, f"{text}\n\nEmployee ID: {user.employee_code}")
+    schedule_mail(session, tasks, user, subject, f"{text}\n\nEmployee ID: {user.employee_code}")

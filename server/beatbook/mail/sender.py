@@ -1,17 +1,11 @@
-"""Sends plain-text mail through the company's SMTP server, when one is configured."""
+"""Sends plain-text mail through the company's SMTP server."""
 
-import logging
-
-from fastapi import BackgroundTasks
 from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType
 from pydantic import NameEmail, SecretStr
 
 from beatbook.settings import Settings, get_settings
-from beatbook.users.models import User
 
 SMTP_TIMEOUT_SECONDS = 15
-
-logger = logging.getLogger(__name__)
 
 
 def _build_connection_config(settings: Settings) -> ConnectionConfig:
@@ -29,27 +23,8 @@ def _build_connection_config(settings: Settings) -> ConnectionConfig:
     )
 
 
-async def _send_mail(address: str, subject: str, body: str) -> None:
-    try:
-        message = MessageSchema(
-            recipients=[NameEmail("", address)],
-            subject=subject,
-            body=body,
-            subtype=MessageType.plain,
-        )
-        await FastMail(_build_connection_config(get_settings())).send_message(message)
-    except Exception as error:
-        # The change that the mail reports is already committed, so a failure is only logged.
-        logger.error("mail with subject=%r was not sent: %s", subject, error)
-
-
-def schedule_mail(tasks: BackgroundTasks, recipient: User, subject: str, text: str) -> None:
-    """Sends the mail after the response, and so only if the request's transaction commits.
-
-    Does nothing without `SMTP_HOST` or `recipient.email`. `subject` is a header and must not
-    contain users' text; `text` may.
-    """
-    settings = get_settings()
-    if settings.smtp_host and recipient.email:
-        body = f"Hello {recipient.name},\n\n{text}\n\n{settings.company_name}\n"
-        tasks.add_task(_send_mail, recipient.email, subject, body)
+async def send_mail(address: str, subject: str, body: str) -> None:
+    message = MessageSchema(
+        recipients=[NameEmail("", address)], subject=subject, body=body, subtype=MessageType.plain
+    )
+    await FastMail(_build_connection_config(get_settings())).send_message(message)

@@ -40,7 +40,7 @@ def create_user(
     password = generate_password()
     user = service.create_user(session, request, password)
     if user.active:
-        schedule_account_mail(tasks, user, AccountEvent.CREATED)
+        schedule_account_mail(session, tasks, user, AccountEvent.CREATED)
     return _attach_password(user, password)
 
 
@@ -52,7 +52,7 @@ def update_user(
     was_active = user.active
     service.update_user(session, user, request)
     if was_active and not user.active:
-        schedule_account_mail(tasks, user, AccountEvent.DISABLED)
+        schedule_account_mail(session, tasks, user, AccountEvent.DISABLED)
     return UserRead.model_validate(user)
 
 
@@ -63,5 +63,5 @@ def reset_user_password(
     """Replaces the password with a generated one and revokes the user's logins."""
     user = get_record(session, User, user_id)
     password = reset_password(session, user)
-    schedule_account_mail(tasks, user, AccountEvent.PASSWORD_RESET)
+    schedule_account_mail(session, tasks, user, AccountEvent.PASSWORD_RESET)
     return _attach_password(user, password)

@@ -58,7 +58,13 @@ def test_reset_password_replaces_the_password_and_revokes_logins(anonymous_clien
 
 @pytest.mark.parametrize(
     ("name", "value"),
-    [("JWT_SECRET", ""), ("JWT_SECRET", "hunter2"), ("COMPANY_TIME_ZONE", "Mars/Base")],
+    [
+        ("JWT_SECRET", ""),
+        ("JWT_SECRET", "hunter2"),
+        ("COMPANY_TIME_ZONE", "Mars/Base"),
+        ("SMTP_HOST", "127.0.0.1"),
+        ("SMTP_FROM", "beatbook"),
+    ],
 )
 def test_serve_refuses_an_invalid_setting_in_one_line(override_settings, name, value):
     override_settings(**{name: value})
