@@ -7,7 +7,7 @@ import { useIsOnline } from "../Stores/useSyncStatus";
 /**
  * Refetches a query that failed for lack of a connection as soon as the server answers again.
  * Returns `query`, with its error retained during that refetch: an intermittent connection would
- * otherwise alternate between the skeleton and the error's Retry button.
+ * otherwise alternate between the skeleton and the error. Retry still shows the skeleton.
  */
 const useRefetchOnReconnect = query => {
     const isOnline = useIsOnline();
@@ -25,7 +25,11 @@ const useRefetchOnReconnect = query => {
     }, [isOnline]);
 
     const isRefetchingFailure = query.isPending && query.errorUpdatedAt === failure?.errorUpdatedAt;
-    return isRefetchingFailure ? { ...query, error: failure.error } : query;
+    const refetch = () => {
+        setFailure(null);
+        return query.refetch();
+    };
+    return isRefetchingFailure ? { ...query, error: failure.error, refetch } : query;
 };
 
 /** Reads `GET path` under the key `[path, params]`, and again whenever its screen regains focus. */

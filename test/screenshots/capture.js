@@ -74,6 +74,7 @@ const captureLoadStates = async (page, screenName, buttonName) => {
     await captureScreen(page, `${screenName}-error`);
 
     await page.preview.setNetworkMode("slow");
+    await retryButton.click();
     await expect(retryButton).toBeHidden();
     await captureScreen(page, `${screenName}-loading`);
     await page.preview.setNetworkMode("online");
