@@ -1,29 +1,18 @@
-import { ActivityIndicator, Image, ScrollView, StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { getErrorMessage } from "../../Config/errorMessages";
 import { colors, spacing } from "../../Config/theme";
 import AppText from "../AppText";
 import Button from "../Button";
 import Icon from "../Icon";
 import usePhotoUri from "./usePhotoUri";
-
-const MAX_ZOOM_SCALE = 4;
+import ZoomableImage from "./ZoomableImage";
 
 /** The whole photo at `url`, fitted into a `PhotoModal`. */
 const FullPhoto = ({ url, label }) => {
     const { data: uri, error, refetch } = usePhotoUri(url);
 
     if (uri) {
-        return (
-            <ScrollView maximumZoomScale={MAX_ZOOM_SCALE} contentContainerStyle={styles.fill}>
-                <Image
-                    accessible
-                    aria-label={label}
-                    source={{ uri }}
-                    resizeMode="contain"
-                    style={styles.fill}
-                />
-            </ScrollView>
-        );
+        return <ZoomableImage uri={uri} label={label} />;
     }
     return (
         <View style={styles.status}>
@@ -43,7 +32,6 @@ const FullPhoto = ({ url, label }) => {
 };
 
 const styles = StyleSheet.create({
-    fill: { flex: 1 },
     status: {
         flex: 1,
         alignItems: "center",
