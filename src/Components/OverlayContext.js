@@ -1,7 +1,7 @@
 import { createContext } from "react";
 
-/** `{showToast, confirmAction}`. Its value is stable, so consumers never render for an overlay. */
+/** The functions that change overlays. They are stable, so consumers never render for one. */
 export const OverlayActionsContext = createContext(null);
 
-/** `{toast, confirmation, activeOutletId, registerOutlet}`, read by `OverlayOutlet` only. */
+/** `{toast, footerHeight, confirmation, activeOutletId, registerOutlet}`, for `OverlayOutlet`. */
 export const OverlayStateContext = createContext(null);

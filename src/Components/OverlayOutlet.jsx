@@ -8,7 +8,8 @@ import Toast from "./Toast";
  * recently mounted outlet draws, because iOS presents a `Modal` over another only as its child.
  */
 const OverlayOutlet = ({ isRoot = false }) => {
-    const { toast, confirmation, activeOutletId, registerOutlet } = useContext(OverlayStateContext);
+    const { toast, footerHeight, confirmation, activeOutletId, registerOutlet } =
+        useContext(OverlayStateContext);
     const outletId = useId();
 
     useEffect(
@@ -22,7 +23,7 @@ const OverlayOutlet = ({ isRoot = false }) => {
 
     return (
         <>
-            {toast && <Toast {...toast} />}
+            {toast && <Toast {...toast} footerHeight={isRoot ? footerHeight : 0} />}
             {confirmation && <ConfirmDialog {...confirmation} />}
         </>
     );

@@ -9,6 +9,7 @@ const ERROR_TOAST_DURATION_MS = 6000;
 const OverlayProvider = ({ children }) => {
     const [toast, setToast] = useState(null);
     const [confirmations, setConfirmations] = useState([]);
+    const [footerHeights, setFooterHeights] = useState(new Map());
     const [outletIds, setOutletIds] = useState([]);
 
     useEffect(() => {
@@ -34,6 +35,12 @@ const OverlayProvider = ({ children }) => {
                     };
                     setConfirmations(list => [...list, { ...options, onAnswer }]);
                 }),
+            setFooterHeight: (footerId, height) =>
+                setFooterHeights(heights => new Map(heights).set(footerId, height)),
+            removeFooter: footerId =>
+                setFooterHeights(
+                    heights => new Map([...heights].filter(([id]) => id !== footerId)),
+                ),
         }),
         [],
     );
@@ -45,6 +52,8 @@ const OverlayProvider = ({ children }) => {
 
     const state = {
         toast,
+        // The most recently mounted screen is the top one of the stack.
+        footerHeight: [...footerHeights.values()].at(-1),
         confirmation: confirmations[0],
         activeOutletId: outletIds.at(-1),
         registerOutlet,

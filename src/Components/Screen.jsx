@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, shadow, spacing } from "../Config/theme";
 import KeyboardAwareScrollView from "./KeyboardAwareScrollView";
 import ScreenHeader from "./ScreenHeader";
+import useFooterLayout from "./useFooterLayout";
 import useRefreshControl from "./useRefreshControl";
 
 const OVERLAP_HEIGHT = 40;
@@ -25,6 +26,7 @@ const Screen = ({
 }) => {
     const insets = useSafeAreaInsets();
     const refreshControl = useRefreshControl(onRefresh);
+    const onFooterLayout = useFooterLayout(Boolean(footer));
 
     return (
         <KeyboardAvoidingView
@@ -56,7 +58,10 @@ const Screen = ({
                 )}
             </View>
             {footer ? (
-                <View style={[styles.footer, { paddingBottom: spacing.md + insets.bottom }]}>
+                <View
+                    onLayout={onFooterLayout}
+                    style={[styles.footer, { paddingBottom: spacing.md + insets.bottom }]}
+                >
                     {footer}
                 </View>
             ) : null}

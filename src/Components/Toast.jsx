@@ -6,12 +6,14 @@ import Icon from "./Icon";
 import useKeyboardHeight from "./useKeyboardHeight";
 
 const ICONS = { success: "check", warning: "alert-triangle", error: "alert-circle" };
-// Keeps the toast above a screen's pinned footer.
-const FOOTER_CLEARANCE = 84;
+// Leaves room for a one-button footer, such as a sheet's.
+const MIN_CLEARANCE = 84;
 
-const Toast = ({ message, tone }) => {
+/** `footerHeight` includes the bottom inset. */
+const Toast = ({ message, tone, footerHeight = 0 }) => {
     const insets = useSafeAreaInsets();
-    const bottom = insets.bottom + useKeyboardHeight() + FOOTER_CLEARANCE;
+    const bottom =
+        useKeyboardHeight() + Math.max(insets.bottom + MIN_CLEARANCE, footerHeight + spacing.sm);
 
     return (
         <View role="status" style={[styles.toast, { bottom }]}>

@@ -1,7 +1,9 @@
+import { NavigationContainer } from "@react-navigation/native";
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
-import { Modal, Platform } from "react-native";
+import { Modal, Platform, Text } from "react-native";
 import { renderComponent } from "../../../test/helpers/renderComponent";
 import BottomSheet from "../BottomSheet";
+import Screen from "../Screen";
 import useOverlay from "../useOverlay";
 
 jest.useFakeTimers();
@@ -24,6 +26,21 @@ test("a toast disappears by itself", () => {
 
     act(() => jest.advanceTimersByTime(3500));
     expect(screen.queryByText("Order placed")).toBeNull();
+});
+
+test("a toast appears above a tall footer", () => {
+    const { showToast } = renderOverlay(
+        <NavigationContainer>
+            <Screen title="Cart" footer={<Text>Total</Text>} />
+        </NavigationContainer>,
+    );
+    fireEvent(screen.getByText("Total"), "layout", { nativeEvent: { layout: { height: 150 } } });
+
+    act(() => showToast("Item removed"));
+
+    expect(screen.UNSAFE_getByProps({ role: "status" }).props.style).toContainEqual({
+        bottom: 158,
+    });
 });
 
 test.each([
