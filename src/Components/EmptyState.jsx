@@ -3,26 +3,32 @@ import { spacing } from "../Config/theme";
 import AppText from "./AppText";
 import Button from "./Button";
 import IconBadge from "./IconBadge";
+import useIsNarrow from "./useIsNarrow";
 
 /** `action` holds the props of a `Button`. `isCompact` suits the inside of a card. */
-const EmptyState = ({ icon = "inbox", tone, title, message, action, isCompact = false }) => (
-    <View style={[styles.container, isCompact && styles.compact]}>
-        <IconBadge icon={icon} tone={tone} size={isCompact ? "medium" : "large"} />
-        <View style={styles.text}>
-            {title ? (
-                <AppText variant={isCompact ? "bodyMedium" : "subheading"} align="center">
-                    {title}
-                </AppText>
-            ) : null}
-            {message ? (
-                <AppText color="textSecondary" align="center">
-                    {message}
-                </AppText>
-            ) : null}
+const EmptyState = ({ icon = "inbox", tone, title, message, action, isCompact = false }) => {
+    // A narrow phone is also short, and `action` has to stay above the footer.
+    const isNarrow = useIsNarrow();
+
+    return (
+        <View style={[styles.container, isNarrow && styles.narrow, isCompact && styles.compact]}>
+            <IconBadge icon={icon} tone={tone} size={isCompact || isNarrow ? "medium" : "large"} />
+            <View style={styles.text}>
+                {title ? (
+                    <AppText variant={isCompact ? "bodyMedium" : "subheading"} align="center">
+                        {title}
+                    </AppText>
+                ) : null}
+                {message ? (
+                    <AppText color="textSecondary" align="center">
+                        {message}
+                    </AppText>
+                ) : null}
+            </View>
+            {action && <Button {...action} style={styles.action} />}
         </View>
-        {action && <Button {...action} style={styles.action} />}
-    </View>
-);
+    );
+};
 
 const styles = StyleSheet.create({
     container: {
@@ -31,6 +37,7 @@ const styles = StyleSheet.create({
         paddingHorizontal: spacing.xl,
         paddingVertical: spacing.xxl + spacing.lg,
     },
+    narrow: { gap: spacing.md, paddingHorizontal: spacing.sm, paddingVertical: spacing.md },
     compact: { gap: spacing.sm, paddingHorizontal: 0, paddingVertical: spacing.md },
     text: { alignSelf: "stretch", gap: spacing.xs },
     action: { minWidth: 140 },

@@ -1,4 +1,4 @@
-import { formatAge, joinDetails } from "../Config/formatters";
+import { formatAge, joinDetails, NO_BREAK_SPACE } from "../Config/formatters";
 import { useNow } from "../Stores/useNow";
 import { useIsOnline, useSyncedAt, useUploadCounts } from "../Stores/useSyncStatus";
 import Banner from "./Banner";
@@ -12,7 +12,7 @@ const VisibleBanner = ({ query, message, variant }) => {
     const defaultMessage = joinDetails(
         "You're offline",
         age,
-        unsentCount > 0 && `${unsentCount} to upload`,
+        unsentCount > 0 && [unsentCount, "to", "upload"].join(NO_BREAK_SPACE),
     );
 
     return (

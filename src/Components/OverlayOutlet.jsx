@@ -23,7 +23,7 @@ const OverlayOutlet = ({ isRoot = false }) => {
 
     return (
         <>
-            {toast && <Toast {...toast} footerHeight={isRoot ? footerHeight : 0} />}
+            {toast && <Toast {...toast} footerHeight={isRoot ? footerHeight : undefined} />}
             {confirmation && <ConfirmDialog {...confirmation} />}
         </>
     );

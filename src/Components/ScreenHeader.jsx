@@ -5,12 +5,15 @@ import { colors, sizes, spacing } from "../Config/theme";
 import AppText from "./AppText";
 import HeaderGradient from "./HeaderGradient";
 import IconButton from "./IconButton";
+import useIsNarrow from "./useIsNarrow";
 
 const HeaderAction = action => <IconButton color="onPrimary" size="large" {...action} />;
 
 const ScreenHeader = ({ title, subtitle, leftAction, actions = [], right, style, children }) => {
     const navigation = useNavigation();
     const insets = useSafeAreaInsets();
+    const visibleActions = actions.filter(Boolean);
+    const titleVariant = useIsNarrow() && visibleActions.length > 1 ? "subheading" : "heading";
     const backAction = { icon: "arrow-left", label: "Back", onPress: () => navigation.goBack() };
 
     return (
@@ -19,7 +22,12 @@ const ScreenHeader = ({ title, subtitle, leftAction, actions = [], right, style,
             <View style={styles.bar}>
                 {leftAction !== null && <HeaderAction {...(leftAction ?? backAction)} />}
                 <View style={[styles.titles, leftAction === null && styles.indented]}>
-                    <AppText role="heading" variant="heading" color="onPrimary" numberOfLines={2}>
+                    <AppText
+                        role="heading"
+                        variant={titleVariant}
+                        color="onPrimary"
+                        numberOfLines={2}
+                    >
                         {title}
                     </AppText>
                     {subtitle ? (
@@ -29,7 +37,7 @@ const ScreenHeader = ({ title, subtitle, leftAction, actions = [], right, style,
                     ) : null}
                 </View>
                 {right ? <View style={styles.right}>{right}</View> : null}
-                {actions.filter(Boolean).map(action => (
+                {visibleActions.map(action => (
                     <HeaderAction key={action.label} {...action} />
                 ))}
             </View>

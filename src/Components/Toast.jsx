@@ -6,14 +6,14 @@ import Icon from "./Icon";
 import useKeyboardHeight from "./useKeyboardHeight";
 
 const ICONS = { success: "check", warning: "alert-triangle", error: "alert-circle" };
-// Leaves room for a one-button footer, such as a sheet's.
-const MIN_CLEARANCE = 84;
+// The height of a sheet's one-button footer, which is not measured.
+const SHEET_FOOTER_HEIGHT = 76;
 
-/** `footerHeight` includes the bottom inset. */
-const Toast = ({ message, tone, footerHeight = 0 }) => {
+/** `footerHeight` is that of the top screen, with the bottom inset. A modal passes none. */
+const Toast = ({ message, tone, footerHeight }) => {
     const insets = useSafeAreaInsets();
-    const bottom =
-        useKeyboardHeight() + Math.max(insets.bottom + MIN_CLEARANCE, footerHeight + spacing.sm);
+    const coveredHeight = footerHeight ?? insets.bottom + SHEET_FOOTER_HEIGHT;
+    const bottom = useKeyboardHeight() + Math.max(coveredHeight, insets.bottom) + spacing.sm;
 
     return (
         <View role="status" style={[styles.toast, { bottom }]}>

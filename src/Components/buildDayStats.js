@@ -3,11 +3,11 @@ import { formatNumber, formatRoundedMoney } from "../Config/formatters";
 /** Returns the `StatRow` stats of a day of one person or of a team. */
 const buildDayStats = ({ visitCount, plannedStopCount, orderCount, orderValue }) => [
     {
-        label: "Visits",
+        label: visitCount === 1 && !plannedStopCount ? "Visit" : "Visits",
         value: formatNumber(visitCount),
         suffix: plannedStopCount > 0 && `of ${formatNumber(plannedStopCount)}`,
     },
-    { label: "Orders", value: formatNumber(orderCount) },
+    { label: orderCount === 1 ? "Order" : "Orders", value: formatNumber(orderCount) },
     { label: "Order value", value: formatRoundedMoney(orderValue) },
 ];
 

@@ -64,7 +64,7 @@ test("a shortened 35-stop beat takes eight taps from Home", async ({ company, op
     await page.getByText("Select all").click();
     await pressButton(page, "Add 35 stops");
     await pressButton(page, "Shorten route");
-    await pressButton(page, "Use this order");
+    await pressButton(page, "Use this route");
     await savePlan(page);
 
     const [plan] = await getStoredPlans(company);

@@ -1,4 +1,11 @@
-const { expect, getVisibleText, pressButton, submitSignIn, test } = require("../e2e/support");
+const {
+    expect,
+    fillFields,
+    getVisibleText,
+    pressButton,
+    submitSignIn,
+    test,
+} = require("../e2e/support");
 const { refuseRequests } = require("../e2e/support/appPage");
 const {
     addToCart,
@@ -10,7 +17,7 @@ const {
     startDay,
 } = require("../e2e/support/fieldSteps");
 const { planToday, setTarget } = require("../support/companyRecords");
-const { captureScreen } = require("./capture");
+const { captureScreen, captureWhenVisible } = require("./capture");
 
 test.describe.configure({ timeout: 480_000 });
 
@@ -114,6 +121,27 @@ test("a refused upload", async ({ company, openApp }) => {
     await captureScreen(page, "uploads-discard");
 });
 
+test("unfinished work", async ({ company, openApp }) => {
+    const page = await openApp(company.executive);
+    await startDay(page);
+    await checkIn(page, "Sri Balaji Stores");
+    await pressButton(page, "Take order");
+    await addToCart(page, company.items[0], 12);
+    await addToCart(page, company.items[1], 5);
+    await pressButton(page, "Back");
+    await pressButton(page, "Feedback");
+    await fillFields(page, { Description: "Three packs were torn." });
+    await startDay(await openApp(company.executive));
+
+    await page.reload();
+    await captureWhenVisible(page, "Cart not ordered", "home-unfinished-work");
+    await pressButton(page, "Review");
+    await captureScreen(page, "unplaced-cart");
+    await page.getByRole("dialog").getByRole("button", { name: "Check in" }).click();
+    await pressButton(page, "Start day and check in");
+    await captureWhenVisible(page, /Add these items/, "visit-unplaced-cart");
+});
+
 test("long names and large figures", async ({ company, openApp }) => {
     const { admin, executive } = company;
     const customer = await company.addCustomer({ name: LONG_NAME, lat: 12.9279, lng: 77.5838 });
@@ -133,7 +161,7 @@ test("long names and large figures", async ({ company, openApp }) => {
     await startDay(page);
     await pressButton(page, "Beat plan");
     await captureScreen(page, "beat-extreme");
-    await pressButton(page, "Check in");
+    await getVisibleText(page, LONG_NAME).click();
     await pressButton(page, "Take order");
     await addToCart(page, item, 9999);
     await captureScreen(page, "catalogue-extreme");

@@ -23,7 +23,7 @@ test("plan editor", async ({ demo, openApp }) => {
     await pressButton(page, "Add 2 stops");
     await pressButton(page, "Shorten route");
     await captureScreen(page, "plans-shorten");
-    await pressButton(page, "Use this order");
+    await pressButton(page, "Use this route");
     await pressButton(page, "Shorten route");
     await captureScreen(page, "plans-already-shortest");
     await pressButton(page, "Done");

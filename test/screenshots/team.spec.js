@@ -52,7 +52,7 @@ test("needs attention", async ({ demo, openApp }) => {
     await captureWhenVisible(page, "Off-site check-in", "attention-reviewed");
     await page.getByRole("tab", { name: /^To review/ }).click();
     await getVisibleText(page, "Day closed automatically").first().click();
-    await pressButton(page, "Open day");
+    await pressButton(page, "Full day");
     await getVisibleText(page, /^Last recorded activity/).scrollIntoViewIfNeeded();
     await captureScreen(page, "attendance-auto-closed");
 });

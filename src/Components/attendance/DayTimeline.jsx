@@ -28,7 +28,7 @@ const EVENT_DESCRIBERS = {
         describeBoundary("Day ended", "check", at, getOverlapNote(session)),
     ON_DUTY: () => ({ title: "On duty now", icon: "navigation", tone: "primary" }),
     AUTO_CLOSED: ({ session }) => ({
-        title: "Closed automatically at 11:59 pm",
+        title: "Closed automatically at 11:59\u00A0pm",
         subtitle:
             session.lastActivityAt &&
             `Last recorded activity ${formatTime(session.lastActivityAt)}`,

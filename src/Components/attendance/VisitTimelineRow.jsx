@@ -5,6 +5,7 @@ import {
     formatRoundedMoney,
     formatTime,
     joinDetails,
+    NO_BREAK_SPACE,
 } from "../../Config/formatters";
 import { VISIT_OUTCOME_LABELS } from "../../Config/labels";
 import { isPlacedOrder, sumOrderValue } from "../../Domain/figures";
@@ -52,7 +53,7 @@ const describeVisit = visit => {
         visit.checkOutAt &&
             formatDuration(Date.parse(visit.checkOutAt) - Date.parse(visit.checkInAt)),
         visit.travelDistanceM >= MIN_TRAVEL_DISTANCE_M &&
-            `after ${formatKilometres(visit.travelDistanceM / 1000)}`,
+            `after${NO_BREAK_SPACE}${formatKilometres(visit.travelDistanceM / 1000)}`,
     );
 };
 

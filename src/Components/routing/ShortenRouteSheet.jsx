@@ -64,7 +64,7 @@ const OpenSheet = ({ start, stops, onApply, onClose }) => {
             footer={
                 <ButtonRow>
                     <Button label="Keep as is" variant="outline" onPress={onClose} />
-                    <Button label="Use this order" onPress={applyOrder} />
+                    <Button label="Use this route" onPress={applyOrder} />
                 </ButtonRow>
             }
         >
@@ -76,12 +76,12 @@ const OpenSheet = ({ start, stops, onApply, onClose }) => {
                         color: "success",
                     },
                     { label: "Now", value: formatMetres(lengthM + proposal.savedDistanceM) },
-                    { label: "New order", value: formatMetres(lengthM) },
+                    { label: "New route", value: formatMetres(lengthM) },
                 ]}
             />
             <RouteMap start={proposal.start} stops={proposal.stops} />
             <View>
-                <AppText variant="subheading">New order</AppText>
+                <AppText variant="subheading">New route</AppText>
                 {proposal.stops.map((stop, index) => (
                     <TimelineRow
                         key={stop.id}

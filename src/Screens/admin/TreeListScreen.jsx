@@ -58,7 +58,7 @@ const TreeListScreen = ({ resource, childNoun, maxDepth = Infinity, describeNode
                 title={node.name}
                 subtitle={joinDetails(isFiltered && formatPath(node), describeNode(node))}
                 icon={depth === 0 ? resource.icon : undefined}
-                leading={<Indent depth={depth} />}
+                leading={depth > 0 && <Indent depth={depth} />}
                 action={depth < maxDepth && addButton}
                 onPress={() => openForm({ [resource.idParameter]: node.id })}
             />

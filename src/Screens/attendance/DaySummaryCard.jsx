@@ -27,7 +27,10 @@ const DaySummaryCard = ({ day, now }) => {
             label: "Travelled",
             value: day.distanceKm === null ? "–" : formatKilometres(day.distanceKm),
         },
-        { label: "Visits", value: formatNumber(day.visits.length) },
+        {
+            label: day.visits.length === 1 ? "Visit" : "Visits",
+            value: formatNumber(day.visits.length),
+        },
     ];
 
     return (

@@ -104,13 +104,13 @@ const EvidenceSheet = ({ item, onToggleReview, onClose }) => {
         item.recordType === "ORDER"
             ? { label: "Open order", screen: "OrderDetail", params: { orderId: item.recordId } }
             : customer && {
-                  label: "Open customer",
+                  label: "Customer",
                   screen: "CustomerDetail",
                   params: { customerId: customer.id },
               };
     const links = [
         {
-            label: "Open day",
+            label: "Full day",
             screen: "Attendance",
             params: { userId: item.userId, date: item.date },
         },

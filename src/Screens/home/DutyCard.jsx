@@ -44,7 +44,7 @@ const describeDay = ({ isOnDuty, figures, stopCount }) => {
     const { endAt } = sessions.at(-1);
     const openChip = isOnDuty
         ? { label: "On duty", icon: "radio", tone: "success" }
-        : { label: "On another phone", icon: "smartphone", tone: "warning" };
+        : { label: "Other phone", icon: "smartphone", tone: "warning" };
     return {
         chip: endAt ? { label: "Day ended", icon: "check" } : openChip,
         headline: formatDuration(durationMs),

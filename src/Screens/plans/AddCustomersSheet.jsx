@@ -91,7 +91,7 @@ const AddCustomersSheet = ({ customers, stops, onAdd, onClose }) => {
             <View style={styles.filters}>
                 <SearchField
                     variant="surface"
-                    placeholder="Search by name, code or address"
+                    placeholder="Search name, code or address"
                     value={query}
                     onChangeText={setQuery}
                 />

@@ -34,7 +34,7 @@ test("Shorten route shows the saving and reorders on confirmation", async () => 
 
     await pressButton("Shorten route");
     expect(screen.getByText("1.1 km")).toBeOnTheScreen();
-    await pressButton("Use this order");
+    await pressButton("Use this route");
 
     expect(getStopNames()).toEqual(["South", "Middle", "North"]);
 });
