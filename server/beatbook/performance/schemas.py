@@ -1,9 +1,9 @@
 import datetime as dt
-from decimal import Decimal
 from uuid import UUID
 
 from pydantic import Field, computed_field
 
+from beatbook.ratios import compute_ratio
 from beatbook.wire import BoundedDate, Money, WireModel
 
 
@@ -14,10 +14,6 @@ class PeriodQuery(WireModel):
 
 class PerformanceQuery(PeriodQuery):
     user_id: UUID | None = Field(default=None, description="Defaults to the caller.")
-
-
-def _compute_ratio(numerator: Decimal | int, denominator: Decimal | int) -> float | None:
-    return float(Decimal(numerator) / denominator) if denominator else None
 
 
 class Figures(WireModel):
@@ -36,23 +32,23 @@ class Figures(WireModel):
 
     @computed_field
     def achievement_percent(self) -> float | None:
-        return _compute_ratio(100 * self.order_value, self.value_target)
+        return compute_ratio(100 * self.order_value, self.value_target)
 
     @computed_field
     def visit_achievement_percent(self) -> float | None:
-        return _compute_ratio(100 * self.visit_count, self.visit_target)
+        return compute_ratio(100 * self.visit_count, self.visit_target)
 
     @computed_field
     def strike_rate_percent(self) -> float | None:
-        return _compute_ratio(100 * self.productive_visit_count, self.visit_count)
+        return compute_ratio(100 * self.productive_visit_count, self.visit_count)
 
     @computed_field
     def beat_adherence_percent(self) -> float | None:
-        return _compute_ratio(100 * self.visited_stop_count, self.planned_stop_count)
+        return compute_ratio(100 * self.visited_stop_count, self.planned_stop_count)
 
     @computed_field
     def lines_per_order(self) -> float | None:
-        return _compute_ratio(self.line_count, self.order_count)
+        return compute_ratio(self.line_count, self.order_count)
 
 
 class MemberFigures(Figures):

@@ -1,4 +1,3 @@
-from decimal import ROUND_HALF_UP, Decimal
 from uuid import UUID
 
 from sqlalchemy import bindparam, func, select
@@ -6,6 +5,7 @@ from sqlalchemy.orm import Session
 
 from beatbook.company_time import get_month_range
 from beatbook.orders.models import IS_ORDER_PLACED, Order
+from beatbook.ratios import compute_ratio
 from beatbook.summary.schemas import MonthTotals, SummaryRead
 from beatbook.targets.models import Target
 from beatbook.visits.models import Visit
@@ -32,13 +32,6 @@ def compute_month_totals(session: Session, user_id: UUID, month: str) -> MonthTo
     return MonthTotals(month=month, **session.execute(_SELECT_TOTALS, parameters).one()._asdict())
 
 
-def compute_achievement_percent(value: Decimal, target: Decimal | None) -> float | None:
-    """Returns `value` as a percentage of `target`, or None when `target` is missing or zero."""
-    if not target:
-        return None
-    return float((value * 100 / target).quantize(Decimal("0.1"), ROUND_HALF_UP))
-
-
 def compute_summary(session: Session, user_id: UUID, month: str) -> SummaryRead:
     totals = compute_month_totals(session, user_id, month)
     target = session.scalar(select(Target).filter_by(user_id=user_id, month=month))
@@ -48,5 +41,5 @@ def compute_summary(session: Session, user_id: UUID, month: str) -> SummaryRead:
         user_id=user_id,
         value_target=value_target,
         visit_target=target.visit_target if target else None,
-        achievement_percent=compute_achievement_percent(totals.order_value, value_target),
+        achievement_percent=compute_ratio(100 * totals.order_value, value_target),
     )
