@@ -4,17 +4,11 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { useAccount } from "../Stores/ServicesContext";
 import { useIsOnline } from "../Stores/useSyncStatus";
 
-/**
- * Refetches a query that failed for lack of a connection as soon as the server answers again.
- * Returns `query`, with its error retained during that refetch: an intermittent connection would
- * otherwise alternate between the skeleton and the error. Retry still shows the skeleton.
- */
+/** Refetches a query that failed for lack of a connection as soon as the server answers again. */
 const useRefetchOnReconnect = query => {
     const isOnline = useIsOnline();
-    const [failure, setFailure] = useState(null);
     const refetchIfFailed = useEffectEvent(() => {
         if (query.error?.code === "network_error" && !query.isFetching) {
-            setFailure({ error: query.error, errorUpdatedAt: query.errorUpdatedAt });
             query.refetch();
         }
     });
@@ -23,13 +17,28 @@ const useRefetchOnReconnect = query => {
             refetchIfFailed();
         }
     }, [isOnline]);
+};
 
-    const isRefetchingFailure = query.isPending && query.errorUpdatedAt === failure?.errorUpdatedAt;
+/**
+ * react-query clears the error of a query without data whenever it refetches, so each poll or
+ * reconnect would swap Retry for the skeleton. Returns `query` with that error retained, until the
+ * refetch settles or the user retries.
+ */
+const useRetainedError = query => {
+    const [failure, setFailure] = useState(null);
+    if (query.data !== undefined) {
+        return query;
+    }
+    const { error, errorUpdatedAt } = query;
+    if (error !== null && error !== failure?.error) {
+        setFailure({ error, errorUpdatedAt, isRetried: false });
+    }
+    const isRetained = errorUpdatedAt === failure?.errorUpdatedAt && !failure.isRetried;
     const refetch = () => {
-        setFailure(null);
+        setFailure({ ...failure, isRetried: true });
         return query.refetch();
     };
-    return isRefetchingFailure ? { ...query, error: failure.error, refetch } : query;
+    return { ...query, error: isRetained ? failure.error : error, refetch };
 };
 
 /** Reads `GET path` under the key `[path, params]`, and again whenever its screen regains focus. */
@@ -41,7 +50,8 @@ export const useApiQuery = (path, params = {}, options = {}) => {
         subscribed: useIsFocused(),
         ...options,
     });
-    return useRefetchOnReconnect(query);
+    useRefetchOnReconnect(query);
+    return useRetainedError(query);
 };
 
 const flattenPages = ({ pages }) => pages.flatMap(page => page.items);
@@ -58,12 +68,13 @@ export const usePagedQuery = (path, params = {}, options = {}) => {
         subscribed: useIsFocused(),
         ...options,
     });
+    useRefetchOnReconnect(query);
     const loadMore = () => {
         if (query.hasNextPage && !query.isFetching) {
             query.fetchNextPage();
         }
     };
-    return { ...useRefetchOnReconnect(query), loadMore };
+    return { ...useRetainedError(query), loadMore };
 };
 
 /**

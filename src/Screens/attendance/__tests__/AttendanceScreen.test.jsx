@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { startVisit } from "../../../../test/helpers/fieldActions";
 import { renderApp } from "../../../../test/helpers/renderApp";
+import { pressButton } from "../../../../test/helpers/userActions";
 import { addDays, getToday } from "../../../Domain/dates";
 
 test("offline, the user's own day shows the work that is still queued", async () => {
@@ -27,17 +28,28 @@ test("offline, a member's day never shows the head's own records", async () => {
     expect(await screen.findByText("Couldn't load this")).toBeOnTheScreen();
 });
 
-test("the error stays on screen while a returning connection refetches the day", async () => {
-    const { account, stubApi } = await renderApp({
-        route: "Attendance",
-        params: { date: addDays(getToday(), -8) },
-    });
-    await screen.findByText("Couldn't load this");
+describe("after a failed load", () => {
+    let account;
     const replyNever = jest.fn(() => new Promise(() => {}));
-    stubApi.routes["GET /attendance"] = replyNever;
 
-    await act(() => account.api.fetchHealth());
-    await waitFor(() => expect(replyNever).toHaveBeenCalled());
+    beforeEach(async () => {
+        const params = { date: addDays(getToday(), -8) };
+        const context = await renderApp({ route: "Attendance", params });
+        account = context.account;
+        await screen.findByText("Couldn't load this");
+        context.stubApi.routes["GET /attendance"] = replyNever.mockClear();
+    });
 
-    expect(screen.getByRole("button", { name: "Retry" })).toBeOnTheScreen();
+    test("the error stays on screen while a returning connection refetches the day", async () => {
+        await act(() => account.api.fetchHealth());
+        await waitFor(() => expect(replyNever).toHaveBeenCalled());
+
+        expect(screen.getByRole("button", { name: "Retry" })).toBeOnTheScreen();
+    });
+
+    test("Retry replaces the error with the skeleton", async () => {
+        await pressButton("Retry");
+
+        expect(await screen.findByLabelText("Loading")).toBeOnTheScreen();
+    });
 });
